@@ -1,0 +1,1469 @@
+# Code generated from areas/*.yaml by `npm run generate`. DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Pickbay API
+  version: 1.0.0
+  description: >
+    The API of the Pickbay partner app and of the marketplace that sends it orders. Each operation's `x-roles` lists the
+    callers that may use it: `anonymous`, `retailer`, `picker` or `marketplace`. Amounts are integers in the minor unit
+    of the store's currency.
+security:
+  - bearerToken: []
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      summary: Reports that the process is running.
+      x-roles:
+        - anonymous
+      security: []
+      responses:
+        "204":
+          description: The process is running.
+        default:
+          $ref: "#/components/responses/Error"
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Reports whether PostgreSQL is reachable.
+      x-roles:
+        - anonymous
+      security: []
+      responses:
+        "204":
+          description: The instance can serve requests.
+        default:
+          $ref: "#/components/responses/Error"
+  /dashboard:
+    get:
+      operationId: getDashboard
+      summary: Returns the store's status and today's figures, in store time.
+      x-roles:
+        - retailer
+      responses:
+        "200":
+          description: The dashboard.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Dashboard"
+        default:
+          $ref: "#/components/responses/Error"
+  /orders:
+    get:
+      operationId: listOrders
+      summary: Lists one tab of orders.
+      description: >
+        A retailer's tabs are pending, active, dispatched, cancelled and history. A picker's are preparing, packed and
+        completed.
+      x-roles:
+        - retailer
+        - picker
+      parameters:
+        - name: tab
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/OrderTab"
+        - name: search
+          in: query
+          description: In history, an order number or the start of a customer's name.
+          x-go-type-skip-optional-pointer: true
+          schema:
+            type: string
+            maxLength: 80
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of orders.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OrderPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /orders/{id}:
+    get:
+      operationId: getOrder
+      summary: Returns one order.
+      x-roles:
+        - retailer
+        - picker
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Order"
+        default:
+          $ref: "#/components/responses/Error"
+  /orders/{id}/transition:
+    post:
+      operationId: transitionOrder
+      summary: Changes an order's status.
+      description: Answers 409 `status_changed` when expectedStatus is stale.
+      x-roles:
+        - retailer
+        - picker
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TransitionRequest"
+      responses:
+        "200":
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Order"
+        default:
+          $ref: "#/components/responses/Error"
+  /orders/{id}/picker:
+    put:
+      operationId: assignPicker
+      summary: Assigns or replaces the picker. An accepted order becomes preparing.
+      x-roles:
+        - retailer
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AssignmentRequest"
+      responses:
+        "200":
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Order"
+        default:
+          $ref: "#/components/responses/Error"
+  /orders/{id}/driver:
+    put:
+      operationId: assignDriver
+      summary: Assigns or replaces a delivery order's driver.
+      x-roles:
+        - retailer
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AssignmentRequest"
+      responses:
+        "200":
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Order"
+        default:
+          $ref: "#/components/responses/Error"
+  /orders/{id}/items/{itemId}:
+    patch:
+      operationId: updateOrderItem
+      summary: Sets an item's flags.
+      description: Marking the last remaining item unavailable cancels the order, and requires confirmCancellation.
+      x-roles:
+        - retailer
+        - picker
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: itemId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OrderItemUpdate"
+      responses:
+        "200":
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Order"
+        default:
+          $ref: "#/components/responses/Error"
+  /marketplace/stores/{id}/orders:
+    post:
+      operationId: placeOrder
+      summary: Places an order and reserves its stock.
+      description: Refusals are 409 `store_not_accepting_orders`, and 409 `items_not_available` with a field error per line.
+      x-roles:
+        - marketplace
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/RequiredIdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewOrder"
+      responses:
+        "201":
+          description: The pending order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Order"
+        default:
+          $ref: "#/components/responses/Error"
+  /marketplace/stores/{id}/orders/{orderId}:
+    get:
+      operationId: getMarketplaceOrder
+      summary: Returns one order.
+      x-roles:
+        - marketplace
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/OrderId"
+      responses:
+        "200":
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Order"
+        default:
+          $ref: "#/components/responses/Error"
+  /marketplace/stores/{id}/orders/{orderId}/cancellation:
+    post:
+      operationId: cancelOrderAsCustomer
+      summary: Cancels an order for its customer, until it is dispatched or completed.
+      x-roles:
+        - marketplace
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/OrderId"
+        - $ref: "#/components/parameters/RequiredIdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CustomerCancellation"
+      responses:
+        "200":
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Order"
+        default:
+          $ref: "#/components/responses/Error"
+  /marketplace/stores/{id}/orders/{orderId}/delivery:
+    post:
+      operationId: confirmDelivery
+      summary: Completes a dispatched order.
+      x-roles:
+        - marketplace
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/OrderId"
+        - $ref: "#/components/parameters/RequiredIdempotencyKey"
+      responses:
+        "200":
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Order"
+        default:
+          $ref: "#/components/responses/Error"
+  /products:
+    post:
+      operationId: createProduct
+      summary: Adds a product.
+      x-roles:
+        - retailer
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewProduct"
+      responses:
+        "201":
+          description: The product.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Product"
+        default:
+          $ref: "#/components/responses/Error"
+  /products/{id}:
+    get:
+      operationId: getProduct
+      summary: Returns one product.
+      x-roles:
+        - retailer
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The product.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Product"
+        default:
+          $ref: "#/components/responses/Error"
+  /marketplace/stores/{id}/products:
+    get:
+      operationId: listMarketplaceProducts
+      summary: Lists a store's catalogue.
+      x-roles:
+        - marketplace
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/ProductLimit"
+      responses:
+        "200":
+          description: One page of products.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProductPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/login:
+    post:
+      operationId: login
+      summary: Starts a session.
+      description: Refusals are 401 `invalid_credentials`, 403 `inactive` and 403 `wrong_role`.
+      x-roles:
+        - anonymous
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LoginRequest"
+      responses:
+        "200":
+          description: The new session.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      summary: Rotates the refresh token and issues an access token.
+      description: >
+        The previous refresh token stays valid until its successor is used, so a lost response can be retried. Any older
+        token ends the session.
+      x-roles:
+        - anonymous
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefreshTokenRequest"
+      responses:
+        "200":
+          description: The session with its new tokens.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/logout:
+    post:
+      operationId: logout
+      summary: Ends the session, with its push token and stream.
+      x-roles:
+        - anonymous
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefreshTokenRequest"
+      responses:
+        "204":
+          description: The session has ended.
+        default:
+          $ref: "#/components/responses/Error"
+  /me:
+    get:
+      operationId: getAccount
+      summary: Returns the signed-in account.
+      x-roles:
+        - retailer
+        - picker
+      responses:
+        "200":
+          description: The account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Account"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateAccount
+      summary: Saves or clears this device's push token.
+      x-roles:
+        - retailer
+        - picker
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AccountUpdate"
+      responses:
+        "200":
+          description: The account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Account"
+        default:
+          $ref: "#/components/responses/Error"
+  /store:
+    get:
+      operationId: getStore
+      summary: Returns the store with its current status.
+      x-roles:
+        - retailer
+      responses:
+        "200":
+          description: The store.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Store"
+        default:
+          $ref: "#/components/responses/Error"
+  /marketplace/stores:
+    post:
+      operationId: createStore
+      summary: Creates a store and its retailer's account.
+      x-roles:
+        - marketplace
+      parameters:
+        - $ref: "#/components/parameters/RequiredIdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewStore"
+      responses:
+        "201":
+          description: The store.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Store"
+        default:
+          $ref: "#/components/responses/Error"
+  /marketplace/stores/{id}:
+    get:
+      operationId: getMarketplaceStore
+      summary: Returns a store with its current status.
+      x-roles:
+        - marketplace
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The store.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Store"
+        default:
+          $ref: "#/components/responses/Error"
+  /orders/stream:
+    get:
+      operationId: streamEvents
+      summary: Streams the store's changes as server-sent events.
+      description: >
+        Each event's data is a StreamEvent. The first is a `ping`, and another follows every 5 s. A picker receives only
+        the events of their own orders.
+      x-roles:
+        - retailer
+        - picker
+      responses:
+        "200":
+          description: The event stream.
+          content:
+            text/event-stream:
+              schema:
+                $ref: "#/components/schemas/StreamEvent"
+        default:
+          $ref: "#/components/responses/Error"
+  /team:
+    get:
+      operationId: listTeamMembers
+      summary: Lists the store's pickers and drivers.
+      x-roles:
+        - retailer
+      responses:
+        "200":
+          description: Every member, by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeamMemberPage"
+        default:
+          $ref: "#/components/responses/Error"
+components:
+  securitySchemes:
+    bearerToken:
+      type: http
+      scheme: bearer
+      description: An access token from POST /auth/login, or the marketplace's API key.
+  parameters:
+    Id:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    Cursor:
+      name: cursor
+      in: query
+      description: The previous page's nextCursor.
+      schema:
+        type: string
+        maxLength: 200
+    Limit:
+      name: limit
+      in: query
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 100
+        default: 25
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      description: A retry with the same key and body gets the first attempt's result.
+      schema:
+        type: string
+        minLength: 1
+        maxLength: 200
+    RequiredIdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      required: true
+      description: A retry with the same key and body gets the first attempt's result.
+      schema:
+        type: string
+        minLength: 1
+        maxLength: 200
+    OrderId:
+      name: orderId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    ProductLimit:
+      name: limit
+      in: query
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 5000
+        default: 1000
+  responses:
+    Error:
+      description: The request was refused or failed.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/ErrorBody"
+  schemas:
+    ErrorBody:
+      type: object
+      required:
+        - code
+        - message
+        - fieldErrors
+      properties:
+        code:
+          type: string
+          description: Stable identifier; the app translates it.
+        message:
+          type: string
+        fieldErrors:
+          type: array
+          items:
+            $ref: "#/components/schemas/FieldError"
+        params:
+          $ref: "#/components/schemas/MessageParams"
+    FieldError:
+      type: object
+      required:
+        - field
+        - code
+        - message
+      properties:
+        field:
+          type: string
+          description: Dot-separated path, such as items.2.qty.
+        code:
+          type: string
+        message:
+          type: string
+        params:
+          $ref: "#/components/schemas/MessageParams"
+    MessageParams:
+      type: object
+      description: Values that a translated message interpolates.
+      additionalProperties: true
+      x-go-type-skip-optional-pointer: true
+    Currency:
+      type: object
+      required:
+        - code
+        - digits
+      properties:
+        code:
+          type: string
+          description: ISO 4217 code.
+        digits:
+          type: integer
+          description: Number of decimals of the minor unit.
+    Dashboard:
+      type: object
+      required:
+        - store
+        - counts
+        - earningsTodayMinor
+        - setup
+        - dayEndsAt
+      properties:
+        store:
+          $ref: "#/components/schemas/Store"
+        counts:
+          $ref: "#/components/schemas/OrderCounts"
+        earningsTodayMinor:
+          type: integer
+          format: int64
+          description: Earnings less fees and refunds.
+        setup:
+          $ref: "#/components/schemas/SetupProgress"
+        dayEndsAt:
+          type: string
+          format: date-time
+          description: The store's next midnight.
+    OrderCounts:
+      type: object
+      description: pending, preparing and packed count every open order; dispatched and cancelled count today's.
+      required:
+        - pending
+        - preparing
+        - packed
+        - dispatched
+        - cancelled
+      properties:
+        pending:
+          type: integer
+          format: int64
+        preparing:
+          type: integer
+          format: int64
+          description: Accepted and preparing orders.
+        packed:
+          type: integer
+          format: int64
+        dispatched:
+          type: integer
+          format: int64
+        cancelled:
+          type: integer
+          format: int64
+    SetupProgress:
+      type: object
+      required:
+        - hasHours
+        - hasProducts
+        - hasPicker
+      properties:
+        hasHours:
+          type: boolean
+        hasProducts:
+          type: boolean
+        hasPicker:
+          type: boolean
+    OrderStatus:
+      type: string
+      enum:
+        - pending
+        - accepted
+        - preparing
+        - packed
+        - dispatched
+        - completed
+        - cancelled
+    OrderTab:
+      type: string
+      enum:
+        - pending
+        - active
+        - dispatched
+        - cancelled
+        - history
+        - preparing
+        - packed
+        - completed
+    Fulfilment:
+      type: string
+      enum:
+        - delivery
+        - pickup
+    OrderAction:
+      type: string
+      enum:
+        - accept
+        - reject
+        - assignPicker
+        - assignDriver
+        - updateItems
+        - pack
+        - dispatch
+        - complete
+        - cancel
+    CancelReasonCode:
+      type: string
+      description: The system alone records missed, customer_cancelled and items_unavailable.
+      enum:
+        - out_of_stock
+        - too_busy
+        - closing_soon
+        - no_driver
+        - customer_request
+        - other
+        - missed
+        - customer_cancelled
+        - items_unavailable
+    Order:
+      type: object
+      description: A picker's copy has no amount, address or delivery note.
+      required:
+        - id
+        - storeId
+        - number
+        - revision
+        - customerFirstName
+        - fulfilment
+        - status
+        - items
+        - placedAt
+        - acceptBy
+        - readyBy
+        - pickerId
+        - pickerName
+        - driverId
+        - driverName
+        - cancelReason
+        - events
+        - allowedActions
+      properties:
+        id:
+          type: string
+          format: uuid
+        storeId:
+          type: string
+          format: uuid
+        number:
+          type: string
+        revision:
+          type: integer
+          format: int64
+          description: Increases with every change of the order.
+        customerFirstName:
+          type: string
+        fulfilment:
+          $ref: "#/components/schemas/Fulfilment"
+        status:
+          $ref: "#/components/schemas/OrderStatus"
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/OrderItem"
+        totalMinor:
+          type: integer
+          format: int64
+        deliveryAddress:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        deliveryNote:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        placedAt:
+          type: string
+          format: date-time
+        acceptBy:
+          type: string
+          format: date-time
+        readyBy:
+          type: string
+          format: date-time
+          nullable: true
+        pickerId:
+          type: string
+          format: uuid
+          nullable: true
+        pickerName:
+          type: string
+          nullable: true
+        driverId:
+          type: string
+          format: uuid
+          nullable: true
+        driverName:
+          type: string
+          nullable: true
+        cancelReason:
+          type: string
+          nullable: true
+        cancelReasonCode:
+          $ref: "#/components/schemas/CancelReasonCode"
+        events:
+          type: array
+          items:
+            $ref: "#/components/schemas/OrderEvent"
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/OrderAction"
+    OrderItem:
+      type: object
+      required:
+        - id
+        - productId
+        - name
+        - sku
+        - category
+        - qty
+        - picked
+        - unavailable
+        - note
+      properties:
+        id:
+          type: string
+          format: uuid
+        productId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        sku:
+          type: string
+        category:
+          type: string
+        barcode:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        aisle:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        photoId:
+          type: string
+          format: uuid
+        qty:
+          type: integer
+          format: int32
+        unitPriceMinor:
+          type: integer
+          format: int64
+        lineTotalMinor:
+          type: integer
+          format: int64
+          description: What the customer pays for this line.
+        picked:
+          type: boolean
+        unavailable:
+          type: boolean
+        productSwitchedOff:
+          type: boolean
+          description: True when this line took its product off sale.
+          x-go-type-skip-optional-pointer: true
+        note:
+          type: string
+          nullable: true
+    OrderEvent:
+      type: object
+      required:
+        - at
+        - by
+        - to
+      properties:
+        at:
+          type: string
+          format: date-time
+        by:
+          type: string
+          description: An account id, or "system".
+        from:
+          $ref: "#/components/schemas/OrderStatus"
+        to:
+          $ref: "#/components/schemas/OrderStatus"
+    OrderPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Order"
+        nextCursor:
+          type: string
+          nullable: true
+    TransitionRequest:
+      type: object
+      required:
+        - status
+        - expectedStatus
+      properties:
+        status:
+          $ref: "#/components/schemas/OrderStatus"
+        expectedStatus:
+          $ref: "#/components/schemas/OrderStatus"
+        reason:
+          type: string
+          maxLength: 500
+          description: Required to cancel.
+          x-go-type-skip-optional-pointer: true
+        reasonCode:
+          $ref: "#/components/schemas/CancelReasonCode"
+    AssignmentRequest:
+      type: object
+      required:
+        - memberId
+      properties:
+        memberId:
+          type: string
+          format: uuid
+    OrderItemUpdate:
+      type: object
+      minProperties: 1
+      additionalProperties: false
+      properties:
+        picked:
+          type: boolean
+        unavailable:
+          type: boolean
+        confirmCancellation:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+    NewOrder:
+      type: object
+      required:
+        - customerFirstName
+        - fulfilment
+        - items
+      properties:
+        customerFirstName:
+          type: string
+          pattern: \S
+          maxLength: 80
+        fulfilment:
+          $ref: "#/components/schemas/Fulfilment"
+        deliveryAddress:
+          type: string
+          maxLength: 500
+          x-go-type-skip-optional-pointer: true
+        deliveryNote:
+          type: string
+          maxLength: 500
+          x-go-type-skip-optional-pointer: true
+        items:
+          type: array
+          minItems: 1
+          maxItems: 500
+          items:
+            $ref: "#/components/schemas/NewOrderItem"
+    NewOrderItem:
+      type: object
+      required:
+        - productId
+        - qty
+      properties:
+        productId:
+          type: string
+          format: uuid
+        qty:
+          type: integer
+          format: int32
+          minimum: 1
+          maximum: 999
+        note:
+          type: string
+          nullable: true
+          maxLength: 500
+    CustomerCancellation:
+      type: object
+      required:
+        - reason
+      properties:
+        reason:
+          type: string
+          pattern: \S
+          maxLength: 500
+    Product:
+      type: object
+      required:
+        - id
+        - storeId
+        - name
+        - sku
+        - priceMinor
+        - currency
+        - stockCount
+        - available
+        - category
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        storeId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        sku:
+          type: string
+        priceMinor:
+          type: integer
+          format: int64
+        currency:
+          type: string
+        stockCount:
+          type: integer
+          format: int32
+        available:
+          type: boolean
+        category:
+          type: string
+        barcode:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        aisle:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        photoId:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+    NewProduct:
+      type: object
+      required:
+        - name
+        - sku
+        - priceMinor
+        - stockCount
+        - category
+      properties:
+        name:
+          type: string
+          pattern: \S
+          maxLength: 120
+        sku:
+          type: string
+          pattern: \S
+          maxLength: 120
+        priceMinor:
+          type: integer
+          format: int64
+          minimum: 1
+          maximum: 1000000000
+        stockCount:
+          type: integer
+          format: int32
+          minimum: 0
+          maximum: 1000000
+        category:
+          type: string
+          maxLength: 120
+        barcode:
+          type: string
+          maxLength: 64
+          x-go-type-skip-optional-pointer: true
+        aisle:
+          type: string
+          maxLength: 40
+          x-go-type-skip-optional-pointer: true
+    ProductPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Product"
+        nextCursor:
+          type: string
+          nullable: true
+    AccountRole:
+      type: string
+      enum:
+        - retailer
+        - picker
+    AccountStatus:
+      type: string
+      enum:
+        - active
+        - suspended
+        - invited
+    LoginRequest:
+      type: object
+      required:
+        - email
+        - password
+        - role
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 320
+        password:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        role:
+          $ref: "#/components/schemas/AccountRole"
+    RefreshTokenRequest:
+      type: object
+      required:
+        - refreshToken
+      properties:
+        refreshToken:
+          type: string
+          maxLength: 2000
+    Session:
+      type: object
+      required:
+        - accessToken
+        - refreshToken
+        - account
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        account:
+          $ref: "#/components/schemas/Account"
+    Account:
+      type: object
+      required:
+        - id
+        - email
+        - role
+        - storeId
+        - status
+        - displayName
+        - pushToken
+        - createdAt
+        - storeName
+        - timezone
+        - currency
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        role:
+          $ref: "#/components/schemas/AccountRole"
+        storeId:
+          type: string
+          format: uuid
+        status:
+          $ref: "#/components/schemas/AccountStatus"
+        displayName:
+          type: string
+        pushToken:
+          type: string
+          nullable: true
+          description: The token of the requesting device.
+        createdAt:
+          type: string
+          format: date-time
+        storeName:
+          type: string
+        timezone:
+          type: string
+          description: The store's IANA timezone.
+        currency:
+          $ref: "#/components/schemas/Currency"
+    AccountUpdate:
+      type: object
+      required:
+        - pushToken
+      properties:
+        pushToken:
+          type: string
+          nullable: true
+          minLength: 16
+          maxLength: 512
+    StoreStatus:
+      type: string
+      enum:
+        - open
+        - busy
+        - paused
+        - closed
+    Store:
+      type: object
+      required:
+        - id
+        - name
+        - timezone
+        - currency
+        - feeBasisPoints
+        - status
+        - acceptingOrders
+        - statusChangesAt
+        - paused
+        - pausedUntil
+        - busyMode
+        - busyExtraMinutes
+        - busyUntil
+        - closedToday
+        - preparationMinutes
+        - estimatedMinutes
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        timezone:
+          type: string
+        currency:
+          $ref: "#/components/schemas/Currency"
+        feeBasisPoints:
+          type: integer
+          format: int32
+        status:
+          $ref: "#/components/schemas/StoreStatus"
+        acceptingOrders:
+          type: boolean
+        statusChangesAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null when no change is scheduled.
+        paused:
+          type: boolean
+        pausedUntil:
+          type: string
+          format: date-time
+          nullable: true
+        busyMode:
+          type: boolean
+        busyExtraMinutes:
+          type: integer
+          format: int32
+        busyUntil:
+          type: string
+          format: date-time
+          nullable: true
+        closedToday:
+          type: boolean
+        preparationMinutes:
+          type: integer
+          format: int32
+        estimatedMinutes:
+          type: integer
+          format: int32
+          description: preparationMinutes plus the busy minutes in force.
+    TimeRange:
+      type: object
+      required:
+        - open
+        - close
+      properties:
+        open:
+          type: string
+          description: HH:MM in store time, included.
+        close:
+          type: string
+          description: HH:MM in store time, excluded; 24:00 is allowed.
+    OpeningHours:
+      type: object
+      required:
+        - weekday
+        - ranges
+      properties:
+        weekday:
+          type: integer
+          minimum: 0
+          maximum: 6
+          description: 0 is Sunday.
+        ranges:
+          type: array
+          maxItems: 2
+          items:
+            $ref: "#/components/schemas/TimeRange"
+    NewStore:
+      type: object
+      required:
+        - name
+        - timezone
+        - currency
+        - feeBasisPoints
+        - retailerName
+        - retailerEmail
+      properties:
+        name:
+          type: string
+          pattern: \S
+          maxLength: 120
+        timezone:
+          type: string
+          maxLength: 64
+          description: IANA name.
+        currency:
+          type: string
+          minLength: 3
+          maxLength: 3
+          description: ISO 4217 code.
+        feeBasisPoints:
+          type: integer
+          format: int32
+          minimum: 0
+          maximum: 10000
+        retailerName:
+          type: string
+          pattern: \S
+          maxLength: 120
+        retailerEmail:
+          type: string
+          maxLength: 320
+    StreamEventType:
+      type: string
+      description: "`resync` means that events were lost, and the client must refetch everything."
+      enum:
+        - ping
+        - resync
+        - order_placed
+        - order_changed
+        - store_changed
+        - products_changed
+        - team_changed
+        - wallet_changed
+    StreamEvent:
+      type: object
+      required:
+        - type
+        - revision
+      properties:
+        type:
+          $ref: "#/components/schemas/StreamEventType"
+        revision:
+          type: integer
+          format: int64
+        orderId:
+          type: string
+          format: uuid
+        serverTime:
+          type: string
+          format: date-time
+          description: Set on `ping`.
+    MemberRole:
+      type: string
+      enum:
+        - picker
+        - driver
+    TeamMember:
+      type: object
+      required:
+        - id
+        - storeId
+        - role
+        - name
+        - phone
+        - email
+        - accountId
+        - active
+        - openOrderCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        storeId:
+          type: string
+          format: uuid
+        role:
+          $ref: "#/components/schemas/MemberRole"
+        name:
+          type: string
+        phone:
+          type: string
+        email:
+          type: string
+          nullable: true
+        accountId:
+          type: string
+          format: uuid
+          nullable: true
+        active:
+          type: boolean
+        openOrderCount:
+          type: integer
+          format: int64
+          description: Unfinished orders that this member is working on.
+    TeamMemberPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/TeamMember"
+        nextCursor:
+          type: string
+          nullable: true

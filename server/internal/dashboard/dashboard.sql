@@ -1,0 +1,12 @@
+-- name: GetDashboardFigures :one
+SELECT
+    (SELECT count(*) FROM orders WHERE orders.store_id = @store_id AND status = 'pending') AS pending_count,
+    (SELECT count(*) FROM orders WHERE orders.store_id = @store_id AND status IN ('accepted', 'preparing')) AS preparing_count,
+    (SELECT count(*) FROM orders WHERE orders.store_id = @store_id AND status = 'packed') AS packed_count,
+    (SELECT count(*) FROM orders WHERE orders.store_id = @store_id AND dispatched_at >= @day_start::timestamptz) AS dispatched_count,
+    (SELECT count(*) FROM orders WHERE orders.store_id = @store_id AND cancelled_at >= @day_start::timestamptz) AS cancelled_count,
+    (SELECT coalesce(sum(amount_minor), 0) FROM wallet_transactions
+     WHERE wallet_transactions.store_id = @store_id AND created_at >= @day_start::timestamptz AND type <> 'payout')::bigint AS net_minor,
+    EXISTS (SELECT FROM products WHERE products.store_id = @store_id AND deleted_at IS NULL) AS has_products,
+    EXISTS (SELECT FROM team_members WHERE team_members.store_id = @store_id AND role = 'picker' AND active) AS has_picker,
+    EXISTS (SELECT FROM stores WHERE stores.id = @store_id AND weekly_hours @? '$[*].ranges[*]') AS has_hours;
