@@ -2,6 +2,10 @@
 package money
 
 import (
+	"fmt"
+	"strconv"
+	"strings"
+
 	"github.com/bojanz/currency"
 
 	"pickbay/server/api"
@@ -26,4 +30,20 @@ func CalculateFee(amountMinor int64, basisPoints int32) int64 {
 	// Multiplying quotient and remainder separately keeps the largest order within int64.
 	quotient, remainder := amountMinor/basisPointsPerUnit, amountMinor%basisPointsPerUnit
 	return quotient*int64(basisPoints) + (remainder*int64(basisPoints)+basisPointsPerUnit/2)/basisPointsPerUnit
+}
+
+// FormatDecimal returns amountMinor in major units, with all of currencyCode's decimals and no grouping: "-1234.50".
+func FormatDecimal(amountMinor int64, currencyCode string) string {
+	decimalCount := GetCurrency(currencyCode).Digits
+	text := strconv.FormatInt(amountMinor, 10)
+	if decimalCount == 0 {
+		return text
+	}
+	sign := ""
+	if amountMinor < 0 {
+		sign = "-"
+	}
+	digits := fmt.Sprintf("%0*s", decimalCount+1, strings.TrimPrefix(text, sign))
+	pointIndex := len(digits) - decimalCount
+	return sign + digits[:pointIndex] + "." + digits[pointIndex:]
 }
