@@ -20,6 +20,7 @@ import (
 	"pickbay/server/internal/live"
 	"pickbay/server/internal/mail"
 	"pickbay/server/internal/objectstore"
+	"pickbay/server/internal/push"
 	"pickbay/server/internal/service"
 	"pickbay/server/internal/task"
 )
@@ -53,6 +54,7 @@ func New(ctx context.Context, settings config.Config, clock clockwork.Clock, log
 		return nil, err
 	}
 
+	pushSender := push.NewStreamSender(postgres)
 	handlers := newHandlers(hub, service.Dependencies{
 		Config:   settings,
 		Clock:    clock,
@@ -61,7 +63,12 @@ func New(ctx context.Context, settings config.Config, clock clockwork.Clock, log
 		Redis:    redisClient,
 		Tasks:    task.NewRunner(redisClient, settings.RedisNamespace, clock, logger),
 		Mail:     mail.NewSender(settings.Mail),
+		Push:     push.NewNotifier(pushSender),
 		Objects:  bucket,
+	})
+	handlers.PushSender = pushSender
+	handlers.Tasks.RegisterPeriodicJob("delete expired push messages", push.CleanupInterval, func(ctx context.Context) error {
+		return pushSender.DeleteExpiredMessages(ctx, clock.Now())
 	})
 	handlers.Tasks.RegisterPeriodicJob("ping streams", live.PingInterval, func(ctx context.Context) error {
 		return hub.SendPings(ctx, postgres.AsSystem(), clock.Now())

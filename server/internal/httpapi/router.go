@@ -14,6 +14,7 @@ import (
 	"pickbay/server/internal/live"
 	"pickbay/server/internal/order"
 	"pickbay/server/internal/product"
+	"pickbay/server/internal/push"
 	"pickbay/server/internal/service"
 	"pickbay/server/internal/store"
 	"pickbay/server/internal/team"
@@ -22,13 +23,14 @@ import (
 // Handlers implements the contract's operations on the domain services.
 type Handlers struct {
 	service.Dependencies
-	Hub       *live.Hub
-	Auth      *auth.Service
-	Dashboard *dashboard.Service
-	Orders    *order.Service
-	Products  *product.Service
-	Stores    *store.Service
-	Team      *team.Service
+	Hub        *live.Hub
+	PushSender *push.StreamSender
+	Auth       *auth.Service
+	Dashboard  *dashboard.Service
+	Orders     *order.Service
+	Products   *product.Service
+	Stores     *store.Service
+	Team       *team.Service
 }
 
 func init() {

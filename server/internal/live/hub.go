@@ -89,12 +89,16 @@ func (h *Hub) Deliver(message Message) {
 }
 
 func (h *Hub) deliverEvent(store *storeSubscriptions, event Event, revision int64) {
-	streamEvent := &api.StreamEvent{Type: event.Type, Revision: revision, OrderID: event.OrderID}
+	streamEvent := &api.StreamEvent{Type: event.Type, Revision: revision, OrderID: event.OrderID, Push: event.Push}
 	for subscription := range store.subscriptions {
 		switch {
 		case len(event.EndedSessionIDs) > 0:
 			if slices.Contains(event.EndedSessionIDs, subscription.SessionID) {
 				h.removeSubscription(subscription)
+			}
+		case event.Push != nil:
+			if slices.Contains(event.RecipientSessionIDs, subscription.SessionID) {
+				h.sendEvent(subscription, streamEvent)
 			}
 		case !subscription.IsPicker || slices.Contains(event.PickerIDs, subscription.MemberID):
 			h.sendEvent(subscription, streamEvent)

@@ -39,7 +39,7 @@ func (s *Service) editOrder(ctx context.Context, caller database.Caller, orderID
 		if err := e.saveOrder(ctx); err != nil {
 			return api.Order{}, err
 		}
-		return presentOrder(order, caller), nil
+		return presentOrder(order, caller), s.notifyOrderChanged(ctx, e)
 	})
 }
 

@@ -38,7 +38,7 @@ func (s *Service) PlaceOrder(ctx context.Context, caller database.Caller, reques
 		}
 		tx.Publish(live.Event{Type: api.StreamEventTypeOrderPlaced, OrderID: &order.ID})
 		s.scheduleExpiry(tx, order)
-		return presentOrder(order, caller), nil
+		return presentOrder(order, caller), s.notifyOrderPlaced(ctx, e)
 	})
 }
 

@@ -11,6 +11,7 @@ import (
 	"pickbay/server/internal/database"
 	"pickbay/server/internal/mail"
 	"pickbay/server/internal/objectstore"
+	"pickbay/server/internal/push"
 	"pickbay/server/internal/task"
 )
 
@@ -23,5 +24,6 @@ type Dependencies struct {
 	Redis    *redis.Client
 	Tasks    *task.Runner
 	Mail     *mail.Sender
+	Push     *push.Notifier
 	Objects  *objectstore.Bucket
 }

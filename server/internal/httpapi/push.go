@@ -1,0 +1,12 @@
+package httpapi
+
+import (
+	"context"
+
+	"pickbay/server/api"
+)
+
+func (h *Handlers) GetPushBacklog(ctx context.Context, request api.GetPushBacklogRequestObject) (api.GetPushBacklogResponseObject, error) {
+	backlog, err := h.PushSender.GetBacklog(ctx, getCaller(ctx), request.Params.AfterRevision)
+	return api.GetPushBacklog200JSONResponse(backlog), err
+}
