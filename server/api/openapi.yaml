@@ -471,7 +471,83 @@ paths:
                 $ref: "#/components/schemas/Store"
         default:
           $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateStore
+      summary: Saves the given settings, hours and special dates, all or nothing.
+      x-roles:
+        - retailer
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/StoreUpdate"
+      responses:
+        "200":
+          description: The store.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Store"
+        default:
+          $ref: "#/components/responses/Error"
+  /hours:
+    get:
+      operationId: getHours
+      summary: Returns the hours of all seven weekdays, and the special dates from today on.
+      x-roles:
+        - retailer
+      responses:
+        "200":
+          description: The hours.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StoreHours"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: replaceHours
+      summary: Replaces the weekly hours, and the special dates if they are given.
+      x-roles:
+        - retailer
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/HoursUpdate"
+      responses:
+        "200":
+          description: The hours.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StoreHours"
+        default:
+          $ref: "#/components/responses/Error"
   /marketplace/stores:
+    get:
+      operationId: listMarketplaceStores
+      summary: Lists the stores that are taking orders now, oldest first.
+      x-roles:
+        - marketplace
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of stores.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StorePage"
+        default:
+          $ref: "#/components/responses/Error"
     post:
       operationId: createStore
       summary: Creates a store and its retailer's account.
@@ -1345,6 +1421,121 @@ components:
           type: integer
           format: int32
           description: preparationMinutes plus the busy minutes in force.
+    StorePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Store"
+        nextCursor:
+          type: string
+          nullable: true
+    StoreUpdate:
+      type: object
+      description: >
+        An absent field keeps its value. `paused` replaces the whole pause and `busyMode` the whole busy mode: each
+        takes at most one of its three end fields, and lasts until it is switched off if it has none.
+      properties:
+        paused:
+          type: boolean
+        pausedUntil:
+          type: string
+          format: date-time
+          nullable: true
+        pausedUntilLocal:
+          $ref: "#/components/schemas/LocalDateTime"
+        pausedForMinutes:
+          $ref: "#/components/schemas/DurationMinutes"
+        busyMode:
+          type: boolean
+        busyExtraMinutes:
+          type: integer
+          format: int32
+          minimum: 0
+          maximum: 30
+          description: 10, 20 or 30 when busyMode is true.
+        busyUntil:
+          type: string
+          format: date-time
+          nullable: true
+        busyUntilLocal:
+          $ref: "#/components/schemas/LocalDateTime"
+        busyForMinutes:
+          $ref: "#/components/schemas/DurationMinutes"
+        closedToday:
+          type: boolean
+        preparationMinutes:
+          type: integer
+          format: int32
+          minimum: 5
+          maximum: 240
+        hours:
+          $ref: "#/components/schemas/WeeklyHours"
+        specialDates:
+          $ref: "#/components/schemas/SpecialDates"
+    LocalDateTime:
+      type: string
+      maxLength: 16
+      description: YYYY-MM-DDTHH:MM in store time.
+    DurationMinutes:
+      type: integer
+      minimum: 1
+      maximum: 43200
+      description: Minutes from now.
+    StoreHours:
+      type: object
+      required:
+        - hours
+        - specialDates
+      properties:
+        hours:
+          $ref: "#/components/schemas/WeeklyHours"
+        specialDates:
+          $ref: "#/components/schemas/SpecialDates"
+    HoursUpdate:
+      type: object
+      required:
+        - hours
+      properties:
+        hours:
+          $ref: "#/components/schemas/WeeklyHours"
+        specialDates:
+          $ref: "#/components/schemas/SpecialDates"
+    WeeklyHours:
+      type: array
+      description: A weekday that is absent or has no ranges is closed.
+      maxItems: 7
+      items:
+        $ref: "#/components/schemas/OpeningHours"
+    SpecialDates:
+      type: array
+      maxItems: 60
+      items:
+        $ref: "#/components/schemas/SpecialDate"
+    SpecialDate:
+      type: object
+      description: Replaces the weekly hours on one date. With no ranges the store is closed.
+      required:
+        - date
+        - label
+        - ranges
+      properties:
+        date:
+          type: string
+          format: date
+        label:
+          type: string
+          maxLength: 40
+          description: The retailer's own name for the date; may be empty.
+        ranges:
+          type: array
+          maxItems: 2
+          items:
+            $ref: "#/components/schemas/TimeRange"
     TimeRange:
       type: object
       required:
@@ -1353,9 +1544,11 @@ components:
       properties:
         open:
           type: string
+          maxLength: 5
           description: HH:MM in store time, included.
         close:
           type: string
+          maxLength: 5
           description: HH:MM in store time, excluded; 24:00 is allowed.
     OpeningHours:
       type: object

@@ -11,14 +11,17 @@ import (
 	"pickbay/server/internal/storetime"
 )
 
-// statusHorizon bounds the search for the next status change; weekly hours repeat within it.
-const statusHorizon = 8 * 24 * time.Hour
+// weeklyHorizon bounds the search for a status change in the weekly hours.
+// It spans two weeks, because a clock change or closed today can remove one week's only range.
+const weeklyHorizon = 16 * 24 * time.Hour
 
 // Schedule computes a store's status from the clock, so a late background task never keeps it paused or busy.
 type Schedule struct {
 	store    db.Store
 	location *time.Location
 	hours    [7][]api.TimeRange
+	// specialDates is sorted by date.
+	specialDates []api.SpecialDate
 }
 
 // NewSchedule decodes the hours and timezone of store.
@@ -32,6 +35,9 @@ func NewSchedule(store db.Store) (Schedule, error) {
 		return Schedule{}, fmt.Errorf("decode weekly_hours of store %s: %w", store.ID, err)
 	}
 	schedule := Schedule{store: store, location: location}
+	if err := json.Unmarshal(store.SpecialDates, &schedule.specialDates); err != nil {
+		return Schedule{}, fmt.Errorf("decode special_dates of store %s: %w", store.ID, err)
+	}
 	for _, day := range weeklyHours {
 		schedule.hours[day.Weekday] = day.Ranges
 	}
@@ -58,19 +64,33 @@ func (s Schedule) IsAcceptingOrders(instant time.Time) bool {
 	return status == api.StoreStatusOpen || status == api.StoreStatusBusy
 }
 
-// FindNextStatusChange returns the first instant after now with another status, or nil if there is none in sight.
+// FindNextStatusChange returns the first instant after now with another status, or nil if none is scheduled.
 func (s Schedule) FindNextStatusChange(now time.Time) *time.Time {
 	status := s.GetStatus(now)
 	if status == api.StoreStatusPaused {
 		return s.store.PausedUntil
 	}
-	for instant := now; instant.Sub(now) < statusHorizon; {
+	searchEnd := s.getLastException(now).Add(weeklyHorizon)
+	for instant := now; instant.Before(searchEnd); {
 		instant = s.findNextBoundary(instant)
 		if s.GetStatus(instant) != status {
 			return new(instant.UTC())
 		}
 	}
 	return nil
+}
+
+// getLastException returns the latest of now, the last special date and the end of busy mode.
+// From then on the status repeats weekly.
+func (s Schedule) getLastException(now time.Time) time.Time {
+	instants := []time.Time{now}
+	if count := len(s.specialDates); count > 0 {
+		instants = append(instants, s.specialDates[count-1].Date.Time)
+	}
+	if s.store.BusyUntil != nil {
+		instants = append(instants, *s.store.BusyUntil)
+	}
+	return slices.MaxFunc(instants, time.Time.Compare)
 }
 
 // findNextBoundary returns the next instant at which the status can change: the start or end of a range,
@@ -98,6 +118,12 @@ func (s Schedule) findNextBoundary(instant time.Time) time.Time {
 }
 
 func (s Schedule) getRanges(local time.Time) []api.TimeRange {
+	date := storetime.GetDate(local, s.location)
+	for _, specialDate := range s.specialDates {
+		if specialDate.Date.Equal(date) {
+			return specialDate.Ranges
+		}
+	}
 	return s.hours[local.Weekday()]
 }
 

@@ -17,6 +17,7 @@ import (
 	"pickbay/server/internal/money"
 	"pickbay/server/internal/service"
 	"pickbay/server/internal/storetime"
+	"pickbay/server/internal/task"
 )
 
 // Service manages stores.
@@ -25,9 +26,12 @@ type Service struct {
 	auth *auth.Service
 }
 
-// NewService returns the store service.
+// NewService returns the store service, and registers its background work.
 func NewService(dependencies service.Dependencies, authService *auth.Service) *Service {
-	return &Service{Dependencies: dependencies, auth: authService}
+	s := &Service{Dependencies: dependencies, auth: authService}
+	task.RegisterHandler(s.Tasks, resumeTaskType, s.resumeIfDue)
+	s.Tasks.RegisterPeriodicJob("resume stores", resumeCheckInterval, s.ResumeDueStores)
+	return s
 }
 
 // CreateStore creates a store without hours, and invites its retailer.
@@ -93,24 +97,29 @@ func PresentStore(store db.Store, now time.Time) (api.Store, error) {
 	if err != nil {
 		return api.Store{}, err
 	}
+	return schedule.presentStore(now), nil
+}
+
+func (s Schedule) presentStore(now time.Time) api.Store {
+	store := s.store
 	result := api.Store{
 		ID:                 store.ID,
 		Name:               store.Name,
 		Timezone:           store.Timezone,
 		Currency:           money.GetCurrency(store.Currency),
 		FeeBasisPoints:     store.FeeBasisPoints,
-		Status:             schedule.GetStatus(now),
-		AcceptingOrders:    schedule.IsAcceptingOrders(now),
-		StatusChangesAt:    schedule.FindNextStatusChange(now),
-		ClosedToday:        schedule.isClosedToday(now),
+		Status:             s.GetStatus(now),
+		AcceptingOrders:    s.IsAcceptingOrders(now),
+		StatusChangesAt:    s.FindNextStatusChange(now),
+		ClosedToday:        s.isClosedToday(now),
 		PreparationMinutes: store.PreparationMinutes,
 		EstimatedMinutes:   GetEstimatedMinutes(store, now),
 	}
-	if schedule.isPaused(now) {
+	if s.isPaused(now) {
 		result.Paused, result.PausedUntil = true, store.PausedUntil
 	}
 	if busyMinutes := getBusyMinutes(store, now); busyMinutes > 0 {
 		result.BusyMode, result.BusyExtraMinutes, result.BusyUntil = true, busyMinutes, store.BusyUntil
 	}
-	return result, nil
+	return result
 }
