@@ -90,7 +90,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		WriteTimeout:      5 * time.Minute,
 		IdleTimeout:       2 * time.Minute,
 	}
-	server.RegisterOnShutdown(a.Hub.UnsubscribeAll)
+	server.RegisterOnShutdown(a.Hub.Close)
 
 	group, ctx := errgroup.WithContext(ctx)
 	backgroundCtx, stopBackground := context.WithCancel(context.WithoutCancel(ctx))

@@ -9,8 +9,12 @@ import (
 	"pickbay/server/api"
 )
 
-// subscriptionBufferSize is how far a consumer may fall behind before it is disconnected.
-const subscriptionBufferSize = 128
+const (
+	// subscriptionBufferSize is how far a consumer may fall behind before it is disconnected.
+	subscriptionBufferSize = 128
+	// maxSubscriptionsPerSession bounds the half-open streams that a device on an unstable network leaves behind.
+	maxSubscriptionsPerSession = 8
+)
 
 // Subscriber identifies the session behind a stream.
 type Subscriber struct {
@@ -28,14 +32,16 @@ type Subscription struct {
 }
 
 type storeSubscriptions struct {
-	revision      int64
-	subscriptions map[*Subscription]struct{}
+	revision int64
+	// subscriptions is ordered oldest first. A removal replaces the slice, so it is safe inside a loop over it.
+	subscriptions []*Subscription
 }
 
 // Hub holds the subscriptions of this instance.
 type Hub struct {
-	mutex  sync.Mutex
-	stores map[uuid.UUID]*storeSubscriptions
+	mutex    sync.Mutex
+	stores   map[uuid.UUID]*storeSubscriptions
+	isClosed bool
 }
 
 // NewHub returns a hub without subscriptions.
@@ -44,16 +50,28 @@ func NewHub() *Hub {
 }
 
 // Subscribe opens a subscription. revision is the store's revision, read just before the call.
+// Past maxSubscriptionsPerSession, it ends the session's oldest subscription.
 func (h *Hub) Subscribe(subscriber Subscriber, revision int64) *Subscription {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
+	subscription := &Subscription{Subscriber: subscriber, Events: make(chan *api.StreamEvent, subscriptionBufferSize)}
+	if h.isClosed {
+		close(subscription.Events)
+		return subscription
+	}
 	store := h.stores[subscriber.StoreID]
 	if store == nil {
-		store = &storeSubscriptions{revision: revision, subscriptions: map[*Subscription]struct{}{}}
+		store = &storeSubscriptions{revision: revision}
 		h.stores[subscriber.StoreID] = store
 	}
-	subscription := &Subscription{Subscriber: subscriber, Events: make(chan *api.StreamEvent, subscriptionBufferSize)}
-	store.subscriptions[subscription] = struct{}{}
+	store.subscriptions = append(store.subscriptions, subscription)
+
+	sessionSubscriptions := slices.DeleteFunc(slices.Clone(store.subscriptions), func(other *Subscription) bool {
+		return other.SessionID != subscriber.SessionID
+	})
+	if len(sessionSubscriptions) > maxSubscriptionsPerSession {
+		h.removeSubscription(sessionSubscriptions[0])
+	}
 	return subscription
 }
 
@@ -64,8 +82,11 @@ func (h *Hub) Unsubscribe(subscription *Subscription) {
 	h.removeSubscription(subscription)
 }
 
-// UnsubscribeAll ends every subscription, so that a graceful shutdown need not wait for streams.
-func (h *Hub) UnsubscribeAll() {
+// Close ends every current and future subscription, so that a graceful shutdown need not wait for streams.
+func (h *Hub) Close() {
+	h.mutex.Lock()
+	h.isClosed = true
+	h.mutex.Unlock()
 	for _, subscription := range h.listSubscriptions() {
 		h.Unsubscribe(subscription)
 	}
@@ -90,7 +111,7 @@ func (h *Hub) Deliver(message Message) {
 
 func (h *Hub) deliverEvent(store *storeSubscriptions, event Event, revision int64) {
 	streamEvent := &api.StreamEvent{Type: event.Type, Revision: revision, OrderID: event.OrderID, Push: event.Push}
-	for subscription := range store.subscriptions {
+	for _, subscription := range store.subscriptions {
 		switch {
 		case len(event.EndedSessionIDs) > 0:
 			if slices.Contains(event.EndedSessionIDs, subscription.SessionID) {
@@ -107,7 +128,7 @@ func (h *Hub) deliverEvent(store *storeSubscriptions, event Event, revision int6
 }
 
 func (h *Hub) broadcastEvent(store *storeSubscriptions, event *api.StreamEvent) {
-	for subscription := range store.subscriptions {
+	for _, subscription := range store.subscriptions {
 		h.sendEvent(subscription, event)
 	}
 }
@@ -125,11 +146,12 @@ func (h *Hub) removeSubscription(subscription *Subscription) {
 	if store == nil {
 		return
 	}
-	if _, isOpen := store.subscriptions[subscription]; !isOpen {
+	index := slices.Index(store.subscriptions, subscription)
+	if index < 0 {
 		return
 	}
 	close(subscription.Events)
-	delete(store.subscriptions, subscription)
+	store.subscriptions = slices.Concat(store.subscriptions[:index], store.subscriptions[index+1:])
 	if len(store.subscriptions) == 0 {
 		delete(h.stores, subscription.StoreID)
 	}
@@ -140,9 +162,7 @@ func (h *Hub) listSubscriptions() []*Subscription {
 	defer h.mutex.Unlock()
 	var subscriptions []*Subscription
 	for _, store := range h.stores {
-		for subscription := range store.subscriptions {
-			subscriptions = append(subscriptions, subscription)
-		}
+		subscriptions = append(subscriptions, store.subscriptions...)
 	}
 	return subscriptions
 }
