@@ -20,6 +20,7 @@ import (
 	"pickbay/server/internal/live"
 	"pickbay/server/internal/mail"
 	"pickbay/server/internal/objectstore"
+	"pickbay/server/internal/outbox"
 	"pickbay/server/internal/push"
 	"pickbay/server/internal/service"
 	"pickbay/server/internal/task"
@@ -55,15 +56,16 @@ func New(ctx context.Context, settings config.Config, clock clockwork.Clock, log
 	}
 
 	pushSender := push.NewStreamSender(postgres)
+	tasks := task.NewRunner(redisClient, settings.RedisNamespace, clock, logger)
 	handlers := newHandlers(hub, service.Dependencies{
 		Config:   settings,
 		Clock:    clock,
 		Logger:   logger,
 		Database: postgres,
 		Redis:    redisClient,
-		Tasks:    task.NewRunner(redisClient, settings.RedisNamespace, clock, logger),
-		Mail:     mail.NewSender(settings.Mail),
 		Push:     push.NewNotifier(pushSender),
+		Tasks:    tasks,
+		Outbox:   outbox.New(postgres, tasks, mail.NewSender(settings.Mail), clock, logger),
 		Objects:  bucket,
 	})
 	handlers.PushSender = pushSender

@@ -9,8 +9,8 @@ import (
 
 	"pickbay/server/internal/config"
 	"pickbay/server/internal/database"
-	"pickbay/server/internal/mail"
 	"pickbay/server/internal/objectstore"
+	"pickbay/server/internal/outbox"
 	"pickbay/server/internal/push"
 	"pickbay/server/internal/task"
 )
@@ -23,7 +23,7 @@ type Dependencies struct {
 	Database *database.Database
 	Redis    *redis.Client
 	Tasks    *task.Runner
-	Mail     *mail.Sender
 	Push     *push.Notifier
+	Outbox   *outbox.Outbox
 	Objects  *objectstore.Bucket
 }
