@@ -25,5 +25,7 @@ sql:
           - { column: '*orders.status', go_type: pickbay/server/api.OrderStatus }
           - { column: '*orders.fulfilment', go_type: pickbay/server/api.Fulfilment }
           - { column: '*orders.cancel_reason_code', go_type: { import: pickbay/server/api, type: CancelReasonCode, pointer: true } }
+          - { column: '*orders.changes', go_type: { import: pickbay/server/api, type: OrderChange, slice: true } }
+          - { column: '*order_items.preference', go_type: pickbay/server/api.ItemPreference }
           - { column: order_events.from_status, go_type: { import: pickbay/server/api, type: OrderStatus, pointer: true } }
           - { column: order_events.to_status, go_type: pickbay/server/api.OrderStatus }

@@ -34,6 +34,43 @@ paths:
           description: The instance can serve requests.
         default:
           $ref: "#/components/responses/Error"
+  /store/automation:
+    get:
+      operationId: getAutomation
+      summary: Returns the store's automation settings, and what they did today.
+      x-roles:
+        - retailer
+      responses:
+        "200":
+          description: The settings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Automation"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateAutomation
+      summary: Changes the automation settings that the body names.
+      x-roles:
+        - retailer
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AutomationUpdate"
+      responses:
+        "200":
+          description: The settings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Automation"
+        default:
+          $ref: "#/components/responses/Error"
   /dashboard:
     get:
       operationId: getDashboard
@@ -151,6 +188,48 @@ paths:
                 $ref: "#/components/schemas/Order"
         default:
           $ref: "#/components/responses/Error"
+  /orders/{id}/picker/me:
+    put:
+      operationId: assignSelfAsPicker
+      summary: Makes the calling retailer the picker. An accepted order becomes preparing.
+      x-roles:
+        - retailer
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "200":
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Order"
+        default:
+          $ref: "#/components/responses/Error"
+  /orders/{id}/extension:
+    post:
+      operationId: extendOrder
+      summary: Moves an open order's readyBy later.
+      x-roles:
+        - retailer
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OrderExtension"
+      responses:
+        "200":
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Order"
+        default:
+          $ref: "#/components/responses/Error"
   /orders/{id}/driver:
     put:
       operationId: assignDriver
@@ -178,8 +257,11 @@ paths:
   /orders/{id}/items/{itemId}:
     patch:
       operationId: updateOrderItem
-      summary: Sets an item's flags.
-      description: Marking the last remaining item unavailable cancels the order, and requires confirmCancellation.
+      summary: Sets an item's flags, or its found quantity and substitute.
+      description: >
+        Marking the last remaining item unavailable cancels the order, and requires confirmCancellation. Only a retailer
+        may send foundQty and substitute. A substitute is refused with 409 `substitution_declined` when the line's
+        preference is remove, and with 409 `substitute_not_available` when its stock is short.
       x-roles:
         - retailer
         - picker
@@ -768,6 +850,43 @@ components:
         digits:
           type: integer
           description: Number of decimals of the minor unit.
+    Automation:
+      type: object
+      required:
+        - autoAccept
+        - autoAssign
+        - autoPause
+        - autoPausedUntil
+        - missedTodayCount
+      properties:
+        autoAccept:
+          type: boolean
+          description: The system accepts each order as it is placed.
+        autoAssign:
+          type: boolean
+          description: The system gives each accepted order to the picker with the fewest open items.
+        autoPause:
+          type: boolean
+          description: The system pauses the store until its midnight after three missed orders in a row.
+        autoPausedUntil:
+          type: string
+          format: date-time
+          nullable: true
+          description: Set while the system's pause is in force.
+        missedTodayCount:
+          type: integer
+          format: int64
+    AutomationUpdate:
+      type: object
+      minProperties: 1
+      additionalProperties: false
+      properties:
+        autoAccept:
+          type: boolean
+        autoAssign:
+          type: boolean
+        autoPause:
+          type: boolean
     Dashboard:
       type: object
       required:
@@ -864,6 +983,8 @@ components:
         - assignPicker
         - assignDriver
         - updateItems
+        - adjustItems
+        - extendTime
         - pack
         - dispatch
         - complete
@@ -929,6 +1050,10 @@ components:
         totalMinor:
           type: integer
           format: int64
+        originalTotalMinor:
+          type: integer
+          format: int64
+          description: The total when the order was placed.
         deliveryAddress:
           type: string
           x-go-type-skip-optional-pointer: true
@@ -952,6 +1077,10 @@ components:
         pickerName:
           type: string
           nullable: true
+        assignedToCaller:
+          type: boolean
+          description: True when the caller is the order's picker.
+          x-go-type-skip-optional-pointer: true
         driverId:
           type: string
           format: uuid
@@ -968,6 +1097,12 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/OrderEvent"
+        changes:
+          type: array
+          description: Changes other than those of the status, oldest first.
+          items:
+            $ref: "#/components/schemas/OrderChange"
+          x-go-type-skip-optional-pointer: true
         allowedActions:
           type: array
           items:
@@ -1027,6 +1162,95 @@ components:
         note:
           type: string
           nullable: true
+        preference:
+          $ref: "#/components/schemas/ItemPreference"
+        foundQty:
+          type: integer
+          format: int32
+          description: Present when the retailer recorded fewer units than qty.
+        substitute:
+          $ref: "#/components/schemas/OrderItemSubstitute"
+    ItemPreference:
+      type: string
+      description: What the customer asks for when units are missing. A line without one accepts a substitute.
+      enum:
+        - substitute
+        - remove
+    OrderItemSubstitute:
+      type: object
+      required:
+        - productId
+        - name
+        - sku
+        - category
+        - qty
+      properties:
+        productId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        sku:
+          type: string
+        category:
+          type: string
+        barcode:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        aisle:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        photoId:
+          type: string
+          format: uuid
+        qty:
+          type: integer
+          format: int32
+        unitPriceMinor:
+          type: integer
+          format: int64
+          description: The lower of its own price and the line's.
+    OrderChangeKind:
+      type: string
+      enum:
+        - item_unavailable
+        - item_short
+        - item_substituted
+        - item_restored
+        - time_extended
+    OrderChange:
+      type: object
+      description: An item's change holds the line's state after it.
+      required:
+        - at
+        - by
+        - kind
+      properties:
+        at:
+          type: string
+          format: date-time
+        by:
+          type: string
+          description: An account id.
+        kind:
+          $ref: "#/components/schemas/OrderChangeKind"
+        itemId:
+          type: string
+          format: uuid
+        foundQty:
+          type: integer
+          format: int32
+        substituteName:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        substituteQty:
+          type: integer
+          format: int32
+          x-go-type-skip-optional-pointer: true
+        minutes:
+          type: integer
+          format: int32
+          x-go-type-skip-optional-pointer: true
     OrderEvent:
       type: object
       required:
@@ -1091,9 +1315,47 @@ components:
           type: boolean
         unavailable:
           type: boolean
+        foundQty:
+          type: integer
+          format: int32
+          minimum: 0
+          maximum: 999
+          description: >
+            With substitute, it replaces the line's adjustment. Alone, the ordered quantity restores the line, and 0
+            makes it unavailable.
+        substitute:
+          $ref: "#/components/schemas/SubstituteRequest"
         confirmCancellation:
           type: boolean
           x-go-type-skip-optional-pointer: true
+    SubstituteRequest:
+      type: object
+      description: Requires foundQty.
+      required:
+        - productId
+      properties:
+        productId:
+          type: string
+          format: uuid
+        qty:
+          type: integer
+          format: int32
+          minimum: 1
+          maximum: 999
+          description: At most, and by default, the missing units.
+    OrderExtension:
+      type: object
+      required:
+        - minutes
+      properties:
+        minutes:
+          type: integer
+          format: int32
+          enum:
+            - 5
+            - 10
+            - 20
+          x-go-type: int32
     NewOrder:
       type: object
       required:
@@ -1139,6 +1401,8 @@ components:
           type: string
           nullable: true
           maxLength: 500
+        preference:
+          $ref: "#/components/schemas/ItemPreference"
     CustomerCancellation:
       type: object
       required:

@@ -55,6 +55,23 @@ paths:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/AssignmentRequest' } } }
       responses: *orderResponses
+  /orders/{id}/picker/me:
+    put:
+      operationId: assignSelfAsPicker
+      summary: Makes the calling retailer the picker. An accepted order becomes preparing.
+      x-roles: [retailer]
+      parameters: *writeParameters
+      responses: *orderResponses
+  /orders/{id}/extension:
+    post:
+      operationId: extendOrder
+      summary: Moves an open order's readyBy later.
+      x-roles: [retailer]
+      parameters: *writeParameters
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/OrderExtension' } } }
+      responses: *orderResponses
   /orders/{id}/driver:
     put:
       operationId: assignDriver
@@ -66,8 +83,11 @@ paths:
   /orders/{id}/items/{itemId}:
     patch:
       operationId: updateOrderItem
-      summary: Sets an item's flags.
-      description: Marking the last remaining item unavailable cancels the order, and requires confirmCancellation.
+      summary: Sets an item's flags, or its found quantity and substitute.
+      description: >
+        Marking the last remaining item unavailable cancels the order, and requires confirmCancellation.
+        Only a retailer may send foundQty and substitute. A substitute is refused with 409 `substitution_declined`
+        when the line's preference is remove, and with 409 `substitute_not_available` when its stock is short.
       x-roles: [retailer, picker]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -132,7 +152,7 @@ components:
     Fulfilment: { type: string, enum: [delivery, pickup] }
     OrderAction:
       type: string
-      enum: [accept, reject, assignPicker, assignDriver, updateItems, pack, dispatch, complete, cancel]
+      enum: [accept, reject, assignPicker, assignDriver, updateItems, adjustItems, extendTime, pack, dispatch, complete, cancel]
     CancelReasonCode:
       type: string
       description: The system alone records missed, customer_cancelled and items_unavailable.
@@ -153,6 +173,7 @@ components:
         status: { $ref: '#/components/schemas/OrderStatus' }
         items: { type: array, items: { $ref: '#/components/schemas/OrderItem' } }
         totalMinor: { type: integer, format: int64 }
+        originalTotalMinor: { type: integer, format: int64, description: The total when the order was placed. }
         deliveryAddress: { type: string, x-go-type-skip-optional-pointer: true }
         deliveryNote: { type: string, x-go-type-skip-optional-pointer: true }
         placedAt: { type: string, format: date-time }
@@ -160,11 +181,17 @@ components:
         readyBy: { type: string, format: date-time, nullable: true }
         pickerId: { type: string, format: uuid, nullable: true }
         pickerName: { type: string, nullable: true }
+        assignedToCaller: { type: boolean, description: True when the caller is the order's picker., x-go-type-skip-optional-pointer: true }
         driverId: { type: string, format: uuid, nullable: true }
         driverName: { type: string, nullable: true }
         cancelReason: { type: string, nullable: true }
         cancelReasonCode: { $ref: '#/components/schemas/CancelReasonCode' }
         events: { type: array, items: { $ref: '#/components/schemas/OrderEvent' } }
+        changes:
+          type: array
+          description: Changes other than those of the status, oldest first.
+          items: { $ref: '#/components/schemas/OrderChange' }
+          x-go-type-skip-optional-pointer: true
         allowedActions: { type: array, items: { $ref: '#/components/schemas/OrderAction' } }
     OrderItem:
       type: object
@@ -185,6 +212,42 @@ components:
         unavailable: { type: boolean }
         productSwitchedOff: { type: boolean, description: True when this line took its product off sale., x-go-type-skip-optional-pointer: true }
         note: { type: string, nullable: true }
+        preference: { $ref: '#/components/schemas/ItemPreference' }
+        foundQty: { type: integer, format: int32, description: Present when the retailer recorded fewer units than qty. }
+        substitute: { $ref: '#/components/schemas/OrderItemSubstitute' }
+    ItemPreference:
+      type: string
+      description: What the customer asks for when units are missing. A line without one accepts a substitute.
+      enum: [substitute, remove]
+    OrderItemSubstitute:
+      type: object
+      required: [productId, name, sku, category, qty]
+      properties:
+        productId: { type: string, format: uuid }
+        name: { type: string }
+        sku: { type: string }
+        category: { type: string }
+        barcode: { type: string, x-go-type-skip-optional-pointer: true }
+        aisle: { type: string, x-go-type-skip-optional-pointer: true }
+        photoId: { type: string, format: uuid }
+        qty: { type: integer, format: int32 }
+        unitPriceMinor: { type: integer, format: int64, description: The lower of its own price and the line's. }
+    OrderChangeKind:
+      type: string
+      enum: [item_unavailable, item_short, item_substituted, item_restored, time_extended]
+    OrderChange:
+      type: object
+      description: An item's change holds the line's state after it.
+      required: [at, by, kind]
+      properties:
+        at: { type: string, format: date-time }
+        by: { type: string, description: An account id. }
+        kind: { $ref: '#/components/schemas/OrderChangeKind' }
+        itemId: { type: string, format: uuid }
+        foundQty: { type: integer, format: int32 }
+        substituteName: { type: string, x-go-type-skip-optional-pointer: true }
+        substituteQty: { type: integer, format: int32, x-go-type-skip-optional-pointer: true }
+        minutes: { type: integer, format: int32, x-go-type-skip-optional-pointer: true }
     OrderEvent:
       type: object
       required: [at, by, to]
@@ -219,7 +282,28 @@ components:
       properties:
         picked: { type: boolean }
         unavailable: { type: boolean }
+        foundQty:
+          type: integer
+          format: int32
+          minimum: 0
+          maximum: 999
+          description: >
+            With substitute, it replaces the line's adjustment. Alone, the ordered quantity restores the line,
+            and 0 makes it unavailable.
+        substitute: { $ref: '#/components/schemas/SubstituteRequest' }
         confirmCancellation: { type: boolean, x-go-type-skip-optional-pointer: true }
+    SubstituteRequest:
+      type: object
+      description: Requires foundQty.
+      required: [productId]
+      properties:
+        productId: { type: string, format: uuid }
+        qty: { type: integer, format: int32, minimum: 1, maximum: 999, description: 'At most, and by default, the missing units.' }
+    OrderExtension:
+      type: object
+      required: [minutes]
+      properties:
+        minutes: { type: integer, format: int32, enum: [5, 10, 20], x-go-type: int32 }
     NewOrder:
       type: object
       required: [customerFirstName, fulfilment, items]
@@ -236,6 +320,7 @@ components:
         productId: { type: string, format: uuid }
         qty: { type: integer, format: int32, minimum: 1, maximum: 999 }
         note: { type: string, nullable: true, maxLength: 500 }
+        preference: { $ref: '#/components/schemas/ItemPreference' }
     CustomerCancellation:
       type: object
       required: [reason]

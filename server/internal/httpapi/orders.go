@@ -26,6 +26,16 @@ func (h *Handlers) AssignPicker(ctx context.Context, request api.AssignPickerReq
 	return api.AssignPicker200JSONResponse(order), err
 }
 
+func (h *Handlers) AssignSelfAsPicker(ctx context.Context, request api.AssignSelfAsPickerRequestObject) (api.AssignSelfAsPickerResponseObject, error) {
+	order, err := h.Orders.AssignSelfAsPicker(ctx, getCaller(ctx), request.ID)
+	return api.AssignSelfAsPicker200JSONResponse(order), err
+}
+
+func (h *Handlers) ExtendOrder(ctx context.Context, request api.ExtendOrderRequestObject) (api.ExtendOrderResponseObject, error) {
+	order, err := h.Orders.ExtendOrder(ctx, getCaller(ctx), request.ID, request.Body.Minutes)
+	return api.ExtendOrder200JSONResponse(order), err
+}
+
 func (h *Handlers) AssignDriver(ctx context.Context, request api.AssignDriverRequestObject) (api.AssignDriverResponseObject, error) {
 	order, err := h.Orders.AssignDriver(ctx, getCaller(ctx), request.ID, request.Body.MemberID)
 	return api.AssignDriver200JSONResponse(order), err

@@ -22,12 +22,33 @@ func (s *Service) AssignPicker(ctx context.Context, caller database.Caller, orde
 		if err != nil {
 			return err
 		}
-		e.order.PickerID, e.order.PickerName = &picker.ID, &picker.Name
-		if e.order.Status != accepted {
-			return nil
-		}
-		return e.changeStatus(ctx, preparing, caller.GetAccountID())
+		return e.setPicker(ctx, picker, caller.GetAccountID())
 	})
+}
+
+// AssignSelfAsPicker makes the calling retailer the order's picker, through a team member created on first use.
+func (s *Service) AssignSelfAsPicker(ctx context.Context, caller database.Caller, orderID uuid.UUID) (api.Order, error) {
+	return s.editOrder(ctx, caller, orderID, func(e *editor) error {
+		if err := checkAction(e.order, caller, api.OrderActionAssignPicker); err != nil {
+			return err
+		}
+		member, err := e.tx.AsSystem().UpsertRetailerMember(ctx, db.UpsertRetailerMemberParams{ID: database.NewID(), AccountID: caller.AccountID})
+		if err != nil {
+			return fmt.Errorf("upsert team member of account %s: %w", caller.AccountID, err)
+		}
+		// On first use, the caller was authenticated before the member existed.
+		e.tx.Caller.MemberID = member.ID
+		return e.setPicker(ctx, member, caller.GetAccountID())
+	})
+}
+
+// setPicker assigns picker, and starts the preparation of an accepted order. accountID is nil for the system.
+func (e *editor) setPicker(ctx context.Context, picker db.TeamMember, accountID *uuid.UUID) error {
+	e.order.PickerID, e.order.PickerName = &picker.ID, &picker.Name
+	if e.order.Status != accepted {
+		return nil
+	}
+	return e.changeStatus(ctx, preparing, accountID)
 }
 
 // AssignDriver assigns or replaces a delivery order's driver.

@@ -39,7 +39,7 @@ func (s *Service) editOrder(ctx context.Context, caller database.Caller, orderID
 		if err := e.saveOrder(ctx); err != nil {
 			return api.Order{}, err
 		}
-		return presentOrder(order, caller), s.notifyOrderChanged(ctx, e)
+		return presentOrder(order, tx.Caller), s.notifyOrderChanged(ctx, e)
 	})
 }
 
@@ -63,6 +63,7 @@ func (e *editor) saveOrder(ctx context.Context) error {
 		DriverName:       order.DriverName,
 		CancelReason:     order.CancelReason,
 		CancelReasonCode: order.CancelReasonCode,
+		Changes:          order.Changes,
 	})
 	if err != nil {
 		return fmt.Errorf("update order %s: %w", order.ID, err)

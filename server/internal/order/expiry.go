@@ -59,7 +59,10 @@ func (s *Service) cancelIfExpired(ctx context.Context, reference orderReference)
 		if !e.isExpired() {
 			return errNotExpired
 		}
-		return e.cancelOrder(ctx, api.CancelReasonCodeMissed, "Not accepted within 5 minutes", nil)
+		if err := e.cancelOrder(ctx, api.CancelReasonCodeMissed, "Not accepted within 5 minutes", nil); err != nil {
+			return err
+		}
+		return s.pauseIfUnattended(ctx, e.tx, e.order.ID)
 	})
 	if errors.Is(err, errNotExpired) {
 		return nil

@@ -13,40 +13,91 @@ import (
 	"pickbay/server/internal/db"
 )
 
-// UpdateItem sets an item's flags and recalculates the total. The system cancels an order with no item left.
+// UpdateItem sets an item's flags or adjustment, and recalculates the total. The system cancels an order with no item left.
 func (s *Service) UpdateItem(ctx context.Context, caller database.Caller, orderID, itemID uuid.UUID, update api.OrderItemUpdate) (api.Order, error) {
 	return s.editOrder(ctx, caller, orderID, func(e *editor) error {
-		if err := checkAction(e.order, caller, api.OrderActionUpdateItems); err != nil {
+		if err := checkItemUpdate(e.order, caller, update); err != nil {
 			return err
 		}
 		index := slices.IndexFunc(e.order.items, func(item db.OrderItem) bool { return item.ID == itemID })
 		if index < 0 {
 			return apperror.NewNotFound("order item", itemID)
 		}
-		if err := e.setItemFlags(ctx, &e.order.items[index], update); err != nil {
+		item := &e.order.items[index]
+		wasUnavailable := item.Unavailable
+		if err := e.applyItemUpdate(ctx, item, update); err != nil {
 			return err
 		}
 		e.order.TotalMinor = calculateTotal(e.order.items)
 
-		if slices.ContainsFunc(e.order.items, func(item db.OrderItem) bool { return !item.Unavailable }) {
-			return nil
+		if !slices.ContainsFunc(e.order.items, func(item db.OrderItem) bool { return !item.Unavailable }) {
+			return e.cancelEmptyOrder(ctx, update.ConfirmCancellation)
 		}
-		if !update.ConfirmCancellation {
-			return apperror.NewConflict("cancellation_not_confirmed",
-				"item %s is the last available one; set confirmCancellation to cancel the order", itemID)
+		if caller.IsPicker() && item.Unavailable && !wasUnavailable {
+			return s.Push.NotifyRetailers(ctx, e.tx, newPushMessage(api.PushKindItemUnavailable, e.order))
 		}
-		if err := e.disableUnavailableProducts(ctx); err != nil {
-			return err
-		}
-		return e.cancelOrder(ctx, api.CancelReasonCodeItemsUnavailable, "All items are unavailable", nil)
+		return nil
 	})
 }
 
-// setItemFlags applies update. Setting one flag clears the other.
-func (e *editor) setItemFlags(ctx context.Context, item *db.OrderItem, update api.OrderItemUpdate) error {
-	if update.Picked != nil && update.Unavailable != nil && *update.Picked && *update.Unavailable {
-		return apperror.NewInvalidField("picked", "invalid", "picked and unavailable cannot both be true")
+func checkItemUpdate(order *record, caller database.Caller, update api.OrderItemUpdate) error {
+	isAdjustment := update.FoundQty != nil || update.Substitute != nil
+	if isAdjustment {
+		if err := checkAction(order, caller, api.OrderActionAdjustItems); err != nil {
+			return err
+		}
 	}
+	if !isAdjustment || update.Picked != nil {
+		if err := checkAction(order, caller, api.OrderActionUpdateItems); err != nil {
+			return err
+		}
+	}
+
+	switch {
+	case update.Substitute != nil && update.FoundQty == nil:
+		return apperror.NewInvalidField("foundQty", "required", "foundQty is required with substitute")
+	case isAdjustment && update.Unavailable != nil:
+		return apperror.NewInvalidField("unavailable", "invalid", "unavailable cannot be combined with foundQty")
+	case isTrue(update.Picked) && isTrue(update.Unavailable):
+		return apperror.NewInvalidField("picked", "invalid", "picked and unavailable cannot both be true")
+	case isTrue(update.Picked) && isAdjustment && *update.FoundQty == 0 && update.Substitute == nil:
+		return apperror.NewInvalidField("picked", "invalid", "picked cannot be true when foundQty is 0 without a substitute")
+	}
+	return nil
+}
+
+// applyItemUpdate changes and saves item, and records the change if the line now supplies something else.
+func (e *editor) applyItemUpdate(ctx context.Context, item *db.OrderItem, update api.OrderItemUpdate) error {
+	previous := *item
+	if update.FoundQty != nil {
+		if err := e.adjustItem(ctx, item, *update.FoundQty, update.Substitute); err != nil {
+			return err
+		}
+	}
+	setItemFlags(item, update)
+	err := e.tx.AsCaller().SetOrderItemFlags(ctx, db.SetOrderItemFlagsParams{
+		OrderID: item.OrderID, LineIndex: item.LineIndex, Picked: item.Picked, Unavailable: item.Unavailable,
+	})
+	if err != nil {
+		return fmt.Errorf("set flags of item %s: %w", item.ID, err)
+	}
+	if item.Unavailable {
+		if err := e.clearAdjustment(ctx, item); err != nil {
+			return err
+		}
+	}
+
+	if getSupply(item) == getSupply(&previous) {
+		return nil
+	}
+	if err := e.saveAdjustment(ctx, item); err != nil {
+		return err
+	}
+	return e.appendChange(describeItem(item))
+}
+
+// setItemFlags applies the flags of update. Setting one flag clears the other.
+func setItemFlags(item *db.OrderItem, update api.OrderItemUpdate) {
 	if update.Picked != nil {
 		item.Picked = *update.Picked
 		item.Unavailable = item.Unavailable && !item.Picked
@@ -55,26 +106,19 @@ func (e *editor) setItemFlags(ctx context.Context, item *db.OrderItem, update ap
 		item.Unavailable = *update.Unavailable
 		item.Picked = item.Picked && !item.Unavailable
 	}
-	err := e.tx.AsCaller().SetOrderItemFlags(ctx, db.SetOrderItemFlagsParams{
-		OrderID: item.OrderID, LineIndex: item.LineIndex, Picked: item.Picked, Unavailable: item.Unavailable,
-	})
-	if err != nil {
-		return fmt.Errorf("set flags of item %s: %w", item.ID, err)
-	}
-	return nil
 }
 
-func calculateLineTotal(item *db.OrderItem) int64 {
-	if item.Unavailable {
-		return 0
+func (e *editor) cancelEmptyOrder(ctx context.Context, isConfirmed bool) error {
+	if !isConfirmed {
+		return apperror.NewConflict("cancellation_not_confirmed",
+			"order %s would have no available item; set confirmCancellation to cancel it", e.order.ID)
 	}
-	return int64(item.Qty) * item.UnitPriceMinor
+	if err := e.disableUnavailableProducts(ctx); err != nil {
+		return err
+	}
+	return e.cancelOrder(ctx, api.CancelReasonCodeItemsUnavailable, "All items are unavailable", nil)
 }
 
-func calculateTotal(items []db.OrderItem) int64 {
-	var totalMinor int64
-	for index := range items {
-		totalMinor += calculateLineTotal(&items[index])
-	}
-	return totalMinor
+func isTrue(flag *bool) bool {
+	return flag != nil && *flag
 }

@@ -1,6 +1,7 @@
 package order
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"strings"
@@ -37,7 +38,11 @@ func (s *Service) PlaceOrder(ctx context.Context, caller database.Caller, reques
 			return api.Order{}, err
 		}
 		tx.Publish(live.Event{Type: api.StreamEventTypeOrderPlaced, OrderID: &order.ID})
-		s.scheduleExpiry(tx, order)
+		if !tx.Store.AutoAccept {
+			s.scheduleExpiry(tx, order)
+		} else if err := e.acceptAutomatically(ctx); err != nil {
+			return api.Order{}, err
+		}
 		return presentOrder(order, caller), s.notifyOrderPlaced(ctx, e)
 	})
 }
@@ -97,6 +102,7 @@ func insertOrder(ctx context.Context, tx *database.Tx, request api.NewOrder, tot
 		params.ProductIds = append(params.ProductIds, item.ProductID)
 		params.Quantities = append(params.Quantities, item.Qty)
 		params.Notes = append(params.Notes, note)
+		params.Preferences = append(params.Preferences, string(*cmp.Or(item.Preference, new(api.ItemPreferenceSubstitute))))
 	}
 	items, err := tx.AsSystem().InsertOrderItems(ctx, params)
 	if err != nil {

@@ -23,16 +23,19 @@ func presentOrder(order *record, caller database.Caller) api.Order {
 		ReadyBy:           order.ReadyBy,
 		PickerID:          order.PickerID,
 		PickerName:        order.PickerName,
+		AssignedToCaller:  isAssignedPicker(order, caller),
 		DriverID:          order.DriverID,
 		DriverName:        order.DriverName,
 		CancelReason:      order.CancelReason,
 		CancelReasonCode:  order.CancelReasonCode,
 		Items:             make([]api.OrderItem, len(order.items)),
 		Events:            make([]api.OrderEvent, len(order.events)),
+		Changes:           order.Changes,
 		AllowedActions:    listAllowedActions(order, caller),
 	}
 	if !caller.IsPicker() {
 		result.TotalMinor = &order.TotalMinor
+		result.OriginalTotalMinor = new(calculateOriginalTotal(order.items))
 		result.DeliveryAddress = order.DeliveryAddress
 		result.DeliveryNote = order.DeliveryNote
 	}
@@ -60,10 +63,33 @@ func presentItem(item *db.OrderItem, caller database.Caller) api.OrderItem {
 		Picked:             item.Picked,
 		Unavailable:        item.Unavailable,
 		ProductSwitchedOff: item.ProductSwitchedOff,
+		Preference:         &item.Preference,
+		FoundQty:           item.FoundQty,
+		Substitute:         presentSubstitute(item, caller),
 	}
 	if !caller.IsPicker() {
 		result.UnitPriceMinor = &item.UnitPriceMinor
 		result.LineTotalMinor = new(calculateLineTotal(item))
+	}
+	return result
+}
+
+func presentSubstitute(item *db.OrderItem, caller database.Caller) *api.OrderItemSubstitute {
+	if item.SubstituteProductID == nil {
+		return nil
+	}
+	result := &api.OrderItemSubstitute{
+		ProductID: *item.SubstituteProductID,
+		Name:      item.SubstituteName,
+		Sku:       item.SubstituteSku,
+		Category:  item.SubstituteCategory,
+		Barcode:   item.SubstituteBarcode,
+		Aisle:     item.SubstituteAisle,
+		PhotoID:   item.SubstitutePhotoID,
+		Qty:       item.SubstituteQty,
+	}
+	if !caller.IsPicker() {
+		result.UnitPriceMinor = &item.SubstituteUnitPriceMinor
 	}
 	return result
 }

@@ -43,6 +43,8 @@ var actionRules = []actionRule{
 	{action: api.OrderActionAssignPicker, from: statuses{accepted, preparing, packed}, byRetailer: true},
 	{action: api.OrderActionAssignDriver, from: statuses{accepted, preparing, packed}, fulfilment: api.FulfilmentDelivery, byRetailer: true},
 	{action: api.OrderActionUpdateItems, from: statuses{accepted, preparing}, byRetailer: true, byPicker: true},
+	{action: api.OrderActionAdjustItems, from: statuses{accepted, preparing, packed}, byRetailer: true},
+	{action: api.OrderActionExtendTime, from: statuses{accepted, preparing, packed}, byRetailer: true},
 	{action: api.OrderActionPack, from: statuses{preparing}, to: packed, byPicker: true, checkPrecondition: checkItemsResolved},
 	{
 		action: api.OrderActionDispatch, from: statuses{packed}, to: dispatched, fulfilment: api.FulfilmentDelivery,

@@ -24,13 +24,18 @@ func (e *editor) changeStatus(ctx context.Context, target api.OrderStatus, accou
 	case accepted:
 		order.AcceptedAt = &now
 		order.ReadyBy = new(now.Add(time.Duration(store.GetEstimatedMinutes(e.tx.Store, now)) * time.Minute))
+		return e.assignPickerAutomatically(ctx)
 	case packed:
 		order.PackedAt = &now
 		return e.disableUnavailableProducts(ctx)
 	case dispatched:
 		order.DispatchedAt = &now
+		return e.disableUnavailableProducts(ctx)
 	case completed:
 		order.CompletedAt = &now
+		if err := e.disableUnavailableProducts(ctx); err != nil {
+			return err
+		}
 		return wallet.PostEarningAndFee(ctx, e.tx, order.ID, order.TotalMinor)
 	case cancelled:
 		order.CancelledAt = &now

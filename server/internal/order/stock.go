@@ -9,22 +9,27 @@ import (
 	"pickbay/server/internal/product"
 )
 
-// returnStock puts the reserved units back, except those of unavailable lines, which were not on the shelf.
+// returnStock puts the reserved units back, except the missing ones, which were not on the shelf.
 func (e *editor) returnStock(ctx context.Context) error {
 	quantities := product.Quantities{}
-	for _, item := range e.order.items {
-		if !item.Unavailable {
-			quantities[item.ProductID] += item.Qty
+	for index := range e.order.items {
+		item := &e.order.items[index]
+		if foundQty := getFoundQty(item); foundQty > 0 {
+			quantities[item.ProductID] += foundQty
+		}
+		if item.SubstituteProductID != nil {
+			quantities[*item.SubstituteProductID] += item.SubstituteQty
 		}
 	}
 	return product.ReturnStock(ctx, e.tx, quantities)
 }
 
-// disableUnavailableProducts takes the products of unavailable lines off sale.
+// disableUnavailableProducts takes off sale, once, each product of which no unit was found.
+// It runs at packing, and again when the order leaves, because a packed order can still be adjusted.
 func (e *editor) disableUnavailableProducts(ctx context.Context) error {
 	var productIDs []uuid.UUID
 	for index := range e.order.items {
-		if item := &e.order.items[index]; item.Unavailable {
+		if item := &e.order.items[index]; getFoundQty(item) == 0 && !item.ProductSwitchedOff {
 			item.ProductSwitchedOff = true
 			productIDs = append(productIDs, item.ProductID)
 		}

@@ -1,0 +1,55 @@
+package order
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"pickbay/server/api"
+	"pickbay/server/internal/apperror"
+	"pickbay/server/internal/database"
+	"pickbay/server/internal/db"
+)
+
+// maxChangeCount bounds an order's row. It allows four changes to each line of the largest order.
+const maxChangeCount = 2000
+
+// ExtendOrder moves an open order's readyBy later by minutes.
+func (s *Service) ExtendOrder(ctx context.Context, caller database.Caller, orderID uuid.UUID, minutes int32) (api.Order, error) {
+	return s.editOrder(ctx, caller, orderID, func(e *editor) error {
+		if err := checkAction(e.order, caller, api.OrderActionExtendTime); err != nil {
+			return err
+		}
+		e.order.ReadyBy = new(e.order.ReadyBy.Add(time.Duration(minutes) * time.Minute))
+		return e.appendChange(api.OrderChange{Kind: api.OrderChangeKindTimeExtended, Minutes: minutes})
+	})
+}
+
+// appendChange adds change to the timeline, as made now by the caller.
+func (e *editor) appendChange(change api.OrderChange) error {
+	if len(e.order.Changes) >= maxChangeCount {
+		return apperror.New(apperror.KindInvalid, "too_many_changes", "order %s has reached the limit of %d changes", e.order.ID, maxChangeCount)
+	}
+	change.At, change.By = e.tx.Now, e.tx.Caller.AccountID.String()
+	e.order.Changes = append(e.order.Changes, change)
+	return nil
+}
+
+// describeItem returns the change that results in the state of item.
+func describeItem(item *db.OrderItem) api.OrderChange {
+	change := api.OrderChange{
+		ItemID: &item.ID, FoundQty: item.FoundQty, SubstituteName: item.SubstituteName, SubstituteQty: item.SubstituteQty,
+	}
+	switch {
+	case item.Unavailable:
+		change.Kind = api.OrderChangeKindItemUnavailable
+	case item.SubstituteProductID != nil:
+		change.Kind = api.OrderChangeKindItemSubstituted
+	case item.FoundQty != nil:
+		change.Kind = api.OrderChangeKindItemShort
+	default:
+		change.Kind = api.OrderChangeKindItemRestored
+	}
+	return change
+}
