@@ -67,9 +67,17 @@ func (s *Stream) WaitFor(eventType api.StreamEventType) api.StreamEvent {
 // WaitUntilClosed requires that the server ends the stream.
 func (s *Stream) WaitUntilClosed() {
 	s.t.Helper()
-	for isOpen := true; isOpen; {
-		_, isOpen = s.readEvent()
+	s.ReadUntilClosed()
+}
+
+// ReadUntilClosed returns the events that arrive before the server ends the stream.
+func (s *Stream) ReadUntilClosed() []api.StreamEvent {
+	s.t.Helper()
+	var events []api.StreamEvent
+	for event, isOpen := s.readEvent(); isOpen; event, isOpen = s.readEvent() {
+		events = append(events, event)
 	}
+	return events
 }
 
 func (s *Stream) readEvent() (event api.StreamEvent, isOpen bool) {
