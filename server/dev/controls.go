@@ -3,8 +3,8 @@ package main
 import (
 	"encoding/json"
 	"net/http"
-	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"pickbay/server/dev/fixture"
@@ -18,29 +18,23 @@ type devControls struct {
 	clock    *standin.OffsetClock
 	mailbox  *standin.Mailbox
 	owner    *pgxpool.Pool
-}
-
-type clockRequest struct {
-	AdvanceSeconds int `json:"advanceSeconds"`
+	// demoStoreID is nil on a throwaway database.
+	demoStoreID *uuid.UUID
 }
 
 func (d devControls) wrapRouter(router http.Handler) http.Handler {
 	mux := http.NewServeMux()
 	mux.Handle("/", router)
+	mux.HandleFunc("GET /dev/demo", serveJSON(d.getDemo))
+	mux.HandleFunc("GET /dev/clock", serveJSON(d.getClock))
 	mux.HandleFunc("POST /dev/clock", serveJSON(d.advanceClock))
 	mux.HandleFunc("POST /dev/stores", serveJSON(d.createStore))
 	mux.HandleFunc("GET /dev/mail", serveJSON(func(*http.Request) (any, error) { return d.mailbox.ListMessages(), nil }))
 	return mux
 }
 
-// advanceClock also runs the periodic jobs, because asynq reads the real clock.
-func (d devControls) advanceClock(request *http.Request) (any, error) {
-	var body clockRequest
-	if err := json.NewDecoder(request.Body).Decode(&body); err != nil {
-		return nil, err
-	}
-	d.clock.Advance(time.Duration(body.AdvanceSeconds) * time.Second)
-	return map[string]time.Time{"now": d.clock.Now()}, d.instance.Tasks.RunPeriodicJobs(request.Context())
+func (d devControls) getDemo(*http.Request) (any, error) {
+	return map[string]*uuid.UUID{"storeId": d.demoStoreID}, nil
 }
 
 func (d devControls) createStore(request *http.Request) (any, error) {

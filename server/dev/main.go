@@ -16,6 +16,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/spf13/afero"
 
+	"pickbay/server/dev/demo"
 	"pickbay/server/dev/devdb"
 	"pickbay/server/dev/fixture"
 	"pickbay/server/dev/standin"
@@ -90,6 +91,16 @@ func runServer(ctx context.Context) error {
 	defer owner.Close()
 
 	controls := devControls{instance: instance, clock: clock, mailbox: services.Mailbox, owner: owner}
+	if err := controls.restoreClock(ctx); err != nil {
+		return err
+	}
+	if !*isThrowaway {
+		storeID, err := demo.Seeder{App: instance, Owner: owner, Clock: clock, Accounts: accounts}.EnsureSeeded(ctx)
+		if err != nil {
+			return fmt.Errorf("seed demo data: %w", err)
+		}
+		controls.demoStoreID = &storeID
+	}
 	instance.Router = controls.wrapRouter(instance.Router)
 	fmt.Println("API listening on", apiURL)
 	return instance.Serve(ctx, listener)

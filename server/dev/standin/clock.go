@@ -42,3 +42,13 @@ func (c *OffsetClock) Advance(duration time.Duration) {
 func (c *OffsetClock) SetTime(instant time.Time) {
 	c.offset.Store(int64(time.Until(instant)))
 }
+
+// GetOffset returns how far the clock is ahead of the real time.
+func (c *OffsetClock) GetOffset() time.Duration {
+	return time.Duration(c.offset.Load())
+}
+
+// SetOffset puts the clock offset ahead of the real time.
+func (c *OffsetClock) SetOffset(offset time.Duration) {
+	c.offset.Store(int64(offset))
+}
