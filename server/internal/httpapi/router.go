@@ -61,7 +61,7 @@ func NewRouter(handlers *Handlers) (http.Handler, error) {
 	api.RegisterHandlersWithOptions(contractRoutes, strictHandler, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { respondToUndecodableRequest(c, err) },
 	})
-	return engine, nil
+	return compressProductLists(engine), nil
 }
 
 // copyContext avoids a data race: Gin reuses its context, which pgxpool can still read after a cancelled request.

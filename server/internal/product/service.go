@@ -4,7 +4,6 @@ package product
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -13,6 +12,7 @@ import (
 	"pickbay/server/internal/database"
 	"pickbay/server/internal/db"
 	"pickbay/server/internal/paging"
+	"pickbay/server/internal/photo"
 	"pickbay/server/internal/service"
 	"pickbay/server/internal/store"
 )
@@ -22,51 +22,21 @@ const defaultPageSize = 1000
 // Service manages products.
 type Service struct {
 	service.Dependencies
+	photoConverter *photo.Converter
 }
 
-// NewService returns the product service.
+// NewService returns the product service, and registers its background work.
 func NewService(dependencies service.Dependencies) *Service {
-	return &Service{Dependencies: dependencies}
-}
-
-// CreateProduct adds a product, which is on sale if it has stock.
-func (s *Service) CreateProduct(ctx context.Context, caller database.Caller, request api.NewProduct) (api.Product, error) {
-	return database.WriteStore(ctx, s.Database, caller, func(tx *database.Tx) (api.Product, error) {
-		product, err := tx.AsCaller().InsertProduct(ctx, db.InsertProductParams{
-			ID:         database.NewID(),
-			StoreID:    caller.StoreID,
-			Name:       strings.TrimSpace(request.Name),
-			Sku:        strings.TrimSpace(request.Sku),
-			PriceMinor: request.PriceMinor,
-			StockCount: request.StockCount,
-			Enabled:    request.StockCount > 0,
-			Category:   strings.TrimSpace(request.Category),
-			Barcode:    strings.TrimSpace(request.Barcode),
-			Aisle:      strings.TrimSpace(request.Aisle),
-			Revision:   tx.Store.Revision,
-			UpdatedAt:  tx.Now,
-		})
-		if database.ViolatesConstraint(err, "products_sku_unique") {
-			return api.Product{}, apperror.NewInvalidField("sku", "sku_taken", "sku %q belongs to another product", request.Sku)
-		}
-		if err != nil {
-			return api.Product{}, fmt.Errorf("insert product: %w", err)
-		}
-		publishChange(tx)
-		return presentProduct(product, tx.Store.Currency), nil
-	})
+	s := &Service{Dependencies: dependencies, photoConverter: photo.NewConverter()}
+	s.Tasks.RegisterPeriodicJob("end timed unavailability", availabilityCheckInterval, s.endTimedUnavailability)
+	s.Tasks.RegisterPeriodicJob("delete unused photos", photoCleanupInterval, s.deleteUnusedPhotos)
+	return s
 }
 
 // GetProduct returns one product of the caller's store.
 func (s *Service) GetProduct(ctx context.Context, caller database.Caller, productID uuid.UUID) (api.Product, error) {
-	row, err := s.Database.As(caller).GetProduct(ctx, db.GetProductParams{StoreID: caller.StoreID, ID: productID})
-	if database.IsNoRows(err) {
-		return api.Product{}, apperror.NewNotFound("product", productID)
-	}
-	if err != nil {
-		return api.Product{}, fmt.Errorf("read product %s: %w", productID, err)
-	}
-	return presentProduct(row.Product, row.Currency), nil
+	row, err := loadProduct(ctx, s.Database.As(caller), caller.StoreID, productID)
+	return presentProduct(row.Product, row.Currency), err
 }
 
 // ListCatalog returns one page of the store's products.
@@ -93,20 +63,33 @@ func (s *Service) ListCatalog(ctx context.Context, caller database.Caller, param
 	return page, err
 }
 
+func loadProduct(ctx context.Context, queries *db.Queries, storeID, productID uuid.UUID) (db.GetProductRow, error) {
+	row, err := queries.GetProduct(ctx, db.GetProductParams{StoreID: storeID, ID: productID})
+	if database.IsNoRows(err) {
+		return row, apperror.NewNotFound("product", productID)
+	}
+	if err != nil {
+		return row, fmt.Errorf("read product %s: %w", productID, err)
+	}
+	return row, nil
+}
+
 func presentProduct(product db.Product, currencyCode string) api.Product {
 	return api.Product{
-		ID:         product.ID,
-		StoreID:    product.StoreID,
-		Name:       product.Name,
-		Sku:        product.Sku,
-		PriceMinor: product.PriceMinor,
-		Currency:   currencyCode,
-		StockCount: product.StockCount,
-		Available:  product.Enabled && product.StockCount > 0,
-		Category:   product.Category,
-		Barcode:    product.Barcode,
-		Aisle:      product.Aisle,
-		PhotoID:    product.PhotoID,
-		UpdatedAt:  product.UpdatedAt,
+		ID:               product.ID,
+		StoreID:          product.StoreID,
+		Name:             product.Name,
+		Sku:              product.Sku,
+		PriceMinor:       product.PriceMinor,
+		Currency:         currencyCode,
+		StockCount:       product.StockCount,
+		Available:        product.Enabled && product.StockCount > 0,
+		UnavailableUntil: product.DisabledUntil,
+		Category:         product.Category,
+		Barcode:          product.Barcode,
+		Aisle:            product.Aisle,
+		PhotoID:          product.PhotoID,
+		Revision:         product.Revision,
+		UpdatedAt:        product.UpdatedAt,
 	}
 }

@@ -1,0 +1,120 @@
+package product_test
+
+import (
+	"bytes"
+	"image"
+	"image/jpeg"
+	"image/png"
+	"mime/multipart"
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"pickbay/server/api"
+	"pickbay/server/dev/fixture"
+	"pickbay/server/internal/apitest"
+)
+
+func (s testStore) uploadPhoto(t *testing.T, productID uuid.UUID, content []byte) apitest.Response {
+	t.Helper()
+	var body bytes.Buffer
+	form := multipart.NewWriter(&body)
+	part, err := form.CreateFormFile("photo", "photo.jpg")
+	require.NoError(t, err)
+	_, err = part.Write(content)
+	require.NoError(t, err)
+	require.NoError(t, form.Close())
+	return s.AsRetailer.SendBytes(http.MethodPut, formatProductPath(productID)+"/photo", form.FormDataContentType(), body.Bytes())
+}
+
+// setPhoto gives the product a 400 × 200 photo, and returns the photo's path.
+func (s testStore) setPhoto(t *testing.T, productID uuid.UUID) string {
+	t.Helper()
+	var content bytes.Buffer
+	require.NoError(t, png.Encode(&content, image.NewGray(image.Rect(0, 0, 400, 200))))
+	return "/photos/" + apitest.Decode[api.Product](s.uploadPhoto(t, productID, content.Bytes())).PhotoID.String()
+}
+
+func (s testStore) getAnonymously(path string) apitest.Response {
+	return s.server.NewClient("").Get(path)
+}
+
+func TestPhotoIsServedWithoutATokenAndCachedForever(t *testing.T) {
+	store := startStore(t)
+
+	response := store.getAnonymously(store.setPhoto(t, store.Products[0].ID))
+
+	assert.Equal(t, "image/jpeg", response.Header.Get("Content-Type"))
+	assert.Equal(t, "public, max-age=31536000, immutable", response.Header.Get("Cache-Control"))
+}
+
+func TestSizeSelectsTheRendition(t *testing.T) {
+	store := startStore(t)
+	path := store.setPhoto(t, store.Products[0].ID)
+
+	for query, expectedWidth := range map[string]int{"": 400, "?size=thumbnail": 256} {
+		config, err := jpeg.DecodeConfig(bytes.NewReader(store.getAnonymously(path + query).Body))
+		require.NoError(t, err)
+		assert.Equal(t, expectedWidth, config.Width)
+	}
+}
+
+func TestRefusedUploadKeepsTheCurrentPhoto(t *testing.T) {
+	store := startStore(t)
+	productID := store.Products[0].ID
+	path := store.setPhoto(t, productID)
+
+	store.uploadPhoto(t, productID, []byte("name,price")).RequireFieldError("photo", "photo_unreadable")
+
+	assert.Equal(t, path, "/photos/"+store.getProduct(productID).PhotoID.String())
+}
+
+func TestUploadMustBeAMultipartForm(t *testing.T) {
+	store := startStore(t)
+
+	store.AsRetailer.Put(formatProductPath(store.Products[0].ID)+"/photo", "text").RequireError(http.StatusUnprocessableEntity, "invalid_input")
+}
+
+func TestAnotherStoreCannotSetAPhoto(t *testing.T) {
+	store := startStore(t)
+	otherStore := testStore{Store: store.server.CreateStore(fixture.Options{})}
+
+	otherStore.uploadPhoto(t, store.Products[0].ID, nil).RequireError(http.StatusNotFound, "not_found")
+}
+
+func TestReplacedPhotoIsDeletedAfterADay(t *testing.T) {
+	store := startStore(t)
+	replacedPath, currentPath := store.setPhoto(t, store.Products[0].ID), store.setPhoto(t, store.Products[0].ID)
+
+	store.server.AdvanceClock(24 * time.Hour)
+
+	store.getAnonymously(replacedPath).RequireError(http.StatusNotFound, "not_found")
+	store.getAnonymously(currentPath).RequireSuccess()
+}
+
+func TestPhotoOfADeletedProductIsDeletedAfterADay(t *testing.T) {
+	store := startStore(t)
+	path := store.setPhoto(t, store.Products[0].ID)
+	store.AsRetailer.Delete(formatProductPath(store.Products[0].ID)).RequireSuccess()
+
+	store.server.AdvanceClock(24 * time.Hour)
+
+	store.getAnonymously(path+"?size=thumbnail").RequireError(http.StatusNotFound, "not_found")
+}
+
+func TestOrderKeepsAPhotoThatItsProductLost(t *testing.T) {
+	store := startStore(t)
+	productID := store.Products[0].ID
+	store.setPhoto(t, productID)
+	order := store.orderProduct(productID, 1)
+	product := apitest.Decode[api.Product](store.AsRetailer.Delete(formatProductPath(productID) + "/photo"))
+	require.Nil(t, product.PhotoID)
+
+	store.server.AdvanceClock(24 * time.Hour)
+
+	store.getAnonymously("/photos/" + store.GetOrder(order.ID).Items[0].PhotoID.String()).RequireSuccess()
+}
