@@ -21,6 +21,7 @@ sql:
           - { db_type: date, nullable: true, go_type: { import: time, type: Time, pointer: true } }
           - { column: accounts.role, go_type: pickbay/server/api.AccountRole }
           - { column: accounts.status, go_type: pickbay/server/api.AccountStatus }
+          - { column: account_links.purpose, go_type: pickbay/server/api.LinkPurpose }
           - { column: team_members.role, go_type: pickbay/server/api.MemberRole }
           - { column: '*orders.status', go_type: pickbay/server/api.OrderStatus }
           - { column: '*orders.fulfilment', go_type: pickbay/server/api.Fulfilment }

@@ -34,6 +34,86 @@ paths:
           description: The instance can serve requests.
         default:
           $ref: "#/components/responses/Error"
+  /auth/reset:
+    post:
+      operationId: requestPasswordReset
+      summary: Mails a password reset link, or a new invite to an account that has no password yet.
+      description: The answer does not depend on whether the address has an account. A refusal is 429 `too_many_mails`.
+      x-roles:
+        - anonymous
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordResetRequest"
+      responses:
+        "204":
+          description: The request is recorded.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/password:
+    post:
+      operationId: changePassword
+      summary: Changes the caller's password, and ends the account's other sessions.
+      description: A wrong `currentPassword` is the field error `wrong_password`, and counts as a failed sign-in.
+      x-roles:
+        - retailer
+        - picker
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordChange"
+      responses:
+        "204":
+          description: The password has changed.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/link/inspect:
+    post:
+      operationId: inspectAccountLink
+      summary: Describes an invite or reset link without using it up.
+      description: A link that is unknown, used, revoked or expired is 404 `link_invalid`.
+      x-roles:
+        - anonymous
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AccountLinkQuery"
+      responses:
+        "200":
+          description: The link is valid.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AccountLink"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/link/redeem:
+    post:
+      operationId: redeemAccountLink
+      summary: Sets the password through an invite or reset link, and ends the account's sessions.
+      description: A link that is unknown, used, revoked or expired is 404 `link_invalid`.
+      x-roles:
+        - anonymous
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AccountLinkRedemption"
+      responses:
+        "204":
+          description: The account is active with the new password.
+        default:
+          $ref: "#/components/responses/Error"
   /store/automation:
     get:
       operationId: getAutomation
@@ -601,7 +681,9 @@ paths:
     post:
       operationId: login
       summary: Starts a session.
-      description: Refusals are 401 `invalid_credentials`, 403 `inactive` and 403 `wrong_role`.
+      description: >
+        Refusals are 401 `invalid_credentials`, 403 `inactive`, 403 `wrong_role`, and 429 `too_many_attempts` with the
+        parameter `retryAfterMinutes`.
       x-roles:
         - anonymous
       security: []
@@ -892,6 +974,105 @@ paths:
                 $ref: "#/components/schemas/TeamMemberPage"
         default:
           $ref: "#/components/responses/Error"
+    post:
+      operationId: createTeamMember
+      summary: Adds a picker, who gets an invite, or a driver.
+      description: |
+        A store has at most 500 members; one more is the field error `team_full`.
+      x-roles:
+        - retailer
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewTeamMember"
+      responses:
+        "201":
+          description: The new member.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeamMember"
+        default:
+          $ref: "#/components/responses/Error"
+  /team/{id}:
+    patch:
+      operationId: updateTeamMember
+      summary: Edits, deactivates or reactivates a member.
+      description: >
+        A new email signs the picker out and invites the new address. Deactivating a member who has accepted, preparing
+        or packed orders is 409 `member_has_orders`, with their numbers in the parameter `orderNumbers`.
+      x-roles:
+        - retailer
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TeamMemberUpdate"
+      responses:
+        "200":
+          description: The member.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeamMember"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: removeTeamMember
+      summary: Removes a member. Past orders keep their name.
+      description: |
+        The guard is that of deactivation.
+      x-roles:
+        - retailer
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "204":
+          description: The member is removed.
+        default:
+          $ref: "#/components/responses/Error"
+  /team/{id}/invite:
+    post:
+      operationId: resendTeamInvite
+      summary: Revokes a picker's invite and mails a new one.
+      description: |
+        Refusals are 409 `not_invited` and 429 `too_many_mails`.
+      x-roles:
+        - retailer
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      responses:
+        "204":
+          description: The invite is queued.
+        default:
+          $ref: "#/components/responses/Error"
+  /team/{id}/orders:
+    get:
+      operationId: listTeamMemberOrders
+      summary: Lists the orders that must be reassigned before the member can be deactivated or removed.
+      x-roles:
+        - retailer
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The member's accepted, preparing and packed orders, by number.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberOrderPage"
+        default:
+          $ref: "#/components/responses/Error"
 components:
   securitySchemes:
     bearerToken:
@@ -1012,6 +1193,72 @@ components:
         digits:
           type: integer
           description: Number of decimals of the minor unit.
+    LinkPurpose:
+      type: string
+      enum:
+        - invite
+        - reset
+    NewPassword:
+      type: string
+      minLength: 8
+      maxLength: 72
+      description: At most 72 bytes in UTF-8.
+    PasswordResetRequest:
+      type: object
+      required:
+        - email
+      properties:
+        email:
+          type: string
+          pattern: \S
+          maxLength: 320
+    PasswordChange:
+      type: object
+      required:
+        - currentPassword
+        - newPassword
+      properties:
+        currentPassword:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        newPassword:
+          $ref: "#/components/schemas/NewPassword"
+    AccountLinkQuery:
+      type: object
+      required:
+        - token
+      properties:
+        token:
+          type: string
+          maxLength: 200
+    AccountLinkRedemption:
+      type: object
+      required:
+        - token
+        - password
+      properties:
+        token:
+          type: string
+          maxLength: 200
+        password:
+          $ref: "#/components/schemas/NewPassword"
+    AccountLink:
+      type: object
+      required:
+        - purpose
+        - email
+        - role
+        - storeName
+      properties:
+        purpose:
+          $ref: "#/components/schemas/LinkPurpose"
+        email:
+          type: string
+        role:
+          $ref: "#/components/schemas/AccountRole"
+        storeName:
+          type: string
     Automation:
       type: object
       required:
@@ -1808,6 +2055,11 @@ components:
           maxLength: 1000
         role:
           $ref: "#/components/schemas/AccountRole"
+        deviceToken:
+          type: string
+          maxLength: 2000
+          description: The deviceToken of this device's last sign-in to the account. An invalid one is ignored.
+          x-go-type-skip-optional-pointer: true
     RefreshTokenRequest:
       type: object
       required:
@@ -1829,6 +2081,12 @@ components:
           type: string
         account:
           $ref: "#/components/schemas/Account"
+        deviceToken:
+          type: string
+          description: >
+            Set on sign-in. A device that presents it later is not blocked by other clients' failed sign-ins. It grants
+            no access, and outlives sign-out.
+          x-go-type-skip-optional-pointer: true
     Account:
       type: object
       required:
@@ -2248,6 +2506,8 @@ components:
           type: string
           format: uuid
           nullable: true
+        accountStatus:
+          $ref: "#/components/schemas/AccountStatus"
         active:
           type: boolean
         openOrderCount:
@@ -2264,6 +2524,76 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/TeamMember"
+        nextCursor:
+          type: string
+          nullable: true
+    MemberName:
+      type: string
+      pattern: \S
+      maxLength: 120
+    MemberPhone:
+      type: string
+      description: 6 to 15 digits, in national or international notation. It is stored as it was typed.
+      pattern: ^[ (]*\+?([ ()./-]*[0-9]){6,15}[ )]*$
+      maxLength: 32
+    NewTeamMember:
+      type: object
+      required:
+        - role
+        - name
+        - phone
+      properties:
+        role:
+          $ref: "#/components/schemas/MemberRole"
+        name:
+          $ref: "#/components/schemas/MemberName"
+        phone:
+          $ref: "#/components/schemas/MemberPhone"
+        email:
+          type: string
+          nullable: true
+          maxLength: 320
+          description: Required for a picker, and refused for a driver.
+    TeamMemberUpdate:
+      type: object
+      properties:
+        name:
+          $ref: "#/components/schemas/MemberName"
+        phone:
+          $ref: "#/components/schemas/MemberPhone"
+        email:
+          type: string
+          pattern: \S
+          maxLength: 320
+        active:
+          type: boolean
+    MemberOrder:
+      type: object
+      required:
+        - id
+        - number
+        - customerFirstName
+        - status
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+        customerFirstName:
+          type: string
+        status:
+          $ref: "#/components/schemas/OrderStatus"
+    MemberOrderPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/MemberOrder"
         nextCursor:
           type: string
           nullable: true

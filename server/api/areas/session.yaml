@@ -3,7 +3,9 @@ paths:
     post:
       operationId: login
       summary: Starts a session.
-      description: Refusals are 401 `invalid_credentials`, 403 `inactive` and 403 `wrong_role`.
+      description: >
+        Refusals are 401 `invalid_credentials`, 403 `inactive`, 403 `wrong_role`, and 429 `too_many_attempts`
+        with the parameter `retryAfterMinutes`.
       x-roles: [anonymous]
       security: []
       requestBody:
@@ -76,6 +78,11 @@ components:
         email: { type: string, minLength: 1, maxLength: 320 }
         password: { type: string, minLength: 1, maxLength: 1000 }
         role: { $ref: '#/components/schemas/AccountRole' }
+        deviceToken:
+          type: string
+          maxLength: 2000
+          description: The deviceToken of this device's last sign-in to the account. An invalid one is ignored.
+          x-go-type-skip-optional-pointer: true
     RefreshTokenRequest:
       type: object
       required: [refreshToken]
@@ -88,6 +95,12 @@ components:
         accessToken: { type: string }
         refreshToken: { type: string }
         account: { $ref: '#/components/schemas/Account' }
+        deviceToken:
+          type: string
+          description: >
+            Set on sign-in. A device that presents it later is not blocked by other clients' failed sign-ins.
+            It grants no access, and outlives sign-out.
+          x-go-type-skip-optional-pointer: true
     Account:
       type: object
       required: [id, email, role, storeId, status, displayName, pushToken, createdAt, storeName, timezone, currency]

@@ -30,14 +30,14 @@ func NormalizeEmail(email string) string {
 	return strings.ToLower(strings.TrimSpace(email))
 }
 
-// InviteAccount creates an account with the status invited, and returns its ID.
+// InviteAccount creates an account with the status invited, mails its invite, and returns its ID.
 func (s *Service) InviteAccount(ctx context.Context, tx *database.Tx, invitee Invitee) (uuid.UUID, error) {
-	email := NormalizeEmail(invitee.Email)
-	if !mail.IsValidAddress(email) {
-		return uuid.Nil, apperror.NewInvalidField(invitee.EmailField, "invalid_email", "%s is not an email address", invitee.EmailField)
+	email, err := parseEmail(invitee.Email, invitee.EmailField)
+	if err != nil {
+		return uuid.Nil, err
 	}
 	accountID := database.NewID()
-	err := tx.AsSystem().InsertAccount(ctx, db.InsertAccountParams{
+	err = tx.AsSystem().InsertAccount(ctx, db.InsertAccountParams{
 		ID:          accountID,
 		StoreID:     invitee.StoreID,
 		Email:       email,
@@ -45,13 +45,62 @@ func (s *Service) InviteAccount(ctx context.Context, tx *database.Tx, invitee In
 		DisplayName: strings.TrimSpace(invitee.Name),
 		CreatedAt:   tx.Now,
 	})
-	if database.ViolatesConstraint(err, "accounts_email_unique") {
-		return uuid.Nil, apperror.NewInvalidField(invitee.EmailField, "email_taken", "%s belongs to another account", invitee.EmailField)
-	}
 	if err != nil {
-		return uuid.Nil, fmt.Errorf("insert account: %w", err)
+		return uuid.Nil, convertEmailWriteError(err, invitee.EmailField)
 	}
-	return accountID, nil
+	return accountID, s.SendInvite(ctx, tx, accountID)
+}
+
+// SendInvite revokes the account's link and mails a new invite. The account must have the status invited.
+func (s *Service) SendInvite(ctx context.Context, tx *database.Tx, accountID uuid.UUID) error {
+	account, err := tx.AsSystem().GetAccountByID(ctx, accountID)
+	if err != nil {
+		return fmt.Errorf("read account %s: %w", accountID, err)
+	}
+	if account.Status != api.AccountStatusInvited {
+		return apperror.NewConflict("not_invited", "the account's status is %s", account.Status)
+	}
+	invite := attempt{limit: inviteLimit, email: account.Email, clientKey: "store:" + account.StoreID.String()}
+	if err := invite.consumeQuota(ctx, tx); err != nil {
+		return err
+	}
+	return s.issueLink(ctx, tx, accountID, api.LinkPurposeInvite)
+}
+
+// ChangeEmail moves the account to another address, which the request field named field holds.
+// Nothing shows that the same person owns that address, so the account loses its password and is invited again.
+func (s *Service) ChangeEmail(ctx context.Context, tx *database.Tx, accountID uuid.UUID, email, field string) error {
+	email, err := parseEmail(email, field)
+	if err != nil {
+		return err
+	}
+	if err := tx.AsSystem().ReplaceAccountEmail(ctx, db.ReplaceAccountEmailParams{ID: accountID, Email: email}); err != nil {
+		return convertEmailWriteError(err, field)
+	}
+	_, err = s.SyncAccountStatus(ctx, tx, accountID)
+	return err
+}
+
+// ReleaseEmail erases the address and password of a removed member's account, so the address can be invited again.
+// The row stays, because order events and support tickets refer to it.
+func (s *Service) ReleaseEmail(ctx context.Context, tx *database.Tx, accountID uuid.UUID) error {
+	return s.ChangeEmail(ctx, tx, accountID, accountID.String()+"@removed.invalid", "email")
+}
+
+func parseEmail(email, field string) (string, error) {
+	email = NormalizeEmail(email)
+	_, domain, _ := strings.Cut(email, "@")
+	if !mail.IsValidAddress(email) || !strings.Contains(domain, ".") {
+		return "", apperror.NewInvalidField(field, "invalid_email", "%s is not an email address", field)
+	}
+	return email, nil
+}
+
+func convertEmailWriteError(err error, field string) error {
+	if database.ViolatesConstraint(err, "accounts_email_unique") {
+		return apperror.NewInvalidField(field, "email_taken", "%s belongs to another account", field)
+	}
+	return fmt.Errorf("write account: %w", err)
 }
 
 // GetAccount returns the account of a session, with that device's push token.

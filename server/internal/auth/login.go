@@ -3,6 +3,10 @@ package auth
 import (
 	"context"
 	"fmt"
+	"net/netip"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
 
 	"pickbay/server/api"
 	"pickbay/server/internal/apperror"
@@ -13,13 +17,18 @@ import (
 var errInvalidCredentials = apperror.New(apperror.KindUnauthenticated, "invalid_credentials", "email or password is wrong")
 
 // Login starts a session. It reveals an account's status or role only to someone who knows its password.
-func (s *Service) Login(ctx context.Context, request api.LoginRequest) (api.Session, error) {
-	queries := s.Database.AsSystem()
-	account, err := queries.GetAccountByEmail(ctx, NormalizeEmail(request.Email))
+func (s *Service) Login(ctx context.Context, request api.LoginRequest, clientIP netip.Addr) (api.Session, error) {
+	email := NormalizeEmail(request.Email)
+	account, err := s.Database.AsSystem().GetAccountByEmail(ctx, email)
 	if err != nil && !database.IsNoRows(err) {
 		return api.Session{}, fmt.Errorf("read account: %w", err)
 	}
-	isPasswordCorrect, err := s.verifyPassword(account.PasswordHash, request.Password)
+	guess := attempt{limit: signInLimit, email: email, clientKey: getAddressKey(clientIP)}
+	deviceID, isKnownDevice := s.identifyDevice(request.DeviceToken, account.ID)
+	if isKnownDevice {
+		guess.clientKey, guess.isTrustedClient = "device:"+deviceID, true
+	}
+	isPasswordCorrect, err := s.verifyPasswordWithinLimit(ctx, guess, account.PasswordHash, request.Password)
 	switch {
 	case err != nil:
 		return api.Session{}, err
@@ -31,8 +40,27 @@ func (s *Service) Login(ctx context.Context, request api.LoginRequest) (api.Sess
 		return api.Session{}, apperror.New(apperror.KindForbidden, "wrong_role", "the account's role is %s", account.Role)
 	}
 
+	session, err := s.startSession(ctx, account)
+	if err != nil {
+		return api.Session{}, err
+	}
+	deviceClaims := tokenClaims{RegisteredClaims: jwt.RegisteredClaims{ID: deviceID, Subject: account.ID.String()}}
+	session.DeviceToken, err = s.signToken(deviceClaims, deviceAudience, deviceTokenLifetime)
+	return session, err
+}
+
+// identifyDevice returns the ID in deviceToken if it was issued for accountID, and otherwise a new ID.
+func (s *Service) identifyDevice(deviceToken string, accountID uuid.UUID) (deviceID string, isKnown bool) {
+	claims, err := s.parseToken(deviceToken, deviceAudience)
+	if err != nil || claims.Subject != accountID.String() {
+		return uuid.NewString(), false
+	}
+	return claims.ID, true
+}
+
+func (s *Service) startSession(ctx context.Context, account db.Account) (api.Session, error) {
 	sessionID := database.NewID()
-	rowCount, err := queries.InsertSession(ctx, db.InsertSessionParams{
+	rowCount, err := s.Database.AsSystem().InsertSession(ctx, db.InsertSessionParams{
 		ID:           sessionID,
 		AccountID:    account.ID,
 		PasswordHash: account.PasswordHash,

@@ -2,10 +2,15 @@
 package auth
 
 import (
+	"context"
+	"errors"
 	"sync"
+	"time"
 
 	"pickbay/server/internal/service"
 )
+
+const cleanupInterval = 10 * time.Minute
 
 // Service manages accounts, passwords and sessions.
 type Service struct {
@@ -18,5 +23,16 @@ type Service struct {
 func NewService(dependencies service.Dependencies) *Service {
 	s := &Service{Dependencies: dependencies}
 	s.getDummyHash = sync.OnceValues(func() (string, error) { return s.HashPassword("dummy") })
+	s.Outbox.RegisterKind(linkMailKind, s.composeLinkMail)
+	s.Tasks.RegisterPeriodicJob("delete expired sessions, links and attempts", cleanupInterval, s.deleteExpiredRows)
 	return s
+}
+
+func (s *Service) deleteExpiredRows(ctx context.Context) error {
+	queries, now := s.Database.AsSystem(), s.Clock.Now()
+	return errors.Join(
+		queries.DeleteExpiredSessions(ctx, now),
+		queries.DeleteExpiredAccountLinks(ctx, now),
+		queries.DeleteExpiredAuthAttempts(ctx, now.Add(-attemptWindow)),
+	)
 }

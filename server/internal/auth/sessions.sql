@@ -39,3 +39,6 @@ DELETE FROM sessions WHERE id = $1;
 
 -- name: DeleteAccountSessions :many
 DELETE FROM sessions WHERE account_id = @account_id AND id <> @kept_session_id RETURNING id;
+
+-- name: DeleteExpiredSessions :exec
+DELETE FROM sessions WHERE expires_at <= $1;

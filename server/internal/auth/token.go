@@ -14,8 +14,10 @@ import (
 const (
 	accessTokenLifetime = 15 * time.Minute
 	// sessionLifetime restarts at each refresh, so a device in use stays signed in.
-	sessionLifetime = 90 * 24 * time.Hour
+	sessionLifetime     = 90 * 24 * time.Hour
+	deviceTokenLifetime = 2 * 365 * 24 * time.Hour
 
+	deviceAudience  = "device"
 	accessAudience  = "access"
 	refreshAudience = "refresh"
 )

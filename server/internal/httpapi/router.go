@@ -50,6 +50,7 @@ func NewRouter(handlers *Handlers) (http.Handler, error) {
 	}
 	engine.Use(handlers.logRequest, gin.CustomRecoveryWithWriter(nil, respondToPanic))
 	engine.NoRoute(func(c *gin.Context) { respondWithError(c, apperror.NewNotFound("route", c.Request.URL.Path)) })
+	registerAccountPages(engine)
 
 	contractRoutes := engine.Group("", operations.resolveOperation, handlers.authorizeCaller, validateRequest)
 	contractRoutes.GET("/orders/stream", handlers.streamEvents)

@@ -7,7 +7,7 @@ import (
 )
 
 func (h *Handlers) Login(ctx context.Context, request api.LoginRequestObject) (api.LoginResponseObject, error) {
-	session, err := h.Auth.Login(ctx, *request.Body)
+	session, err := h.Auth.Login(ctx, *request.Body, getClientIP(ctx))
 	return api.Login200JSONResponse(session), err
 }
 
