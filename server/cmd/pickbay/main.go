@@ -30,6 +30,7 @@ func main() {
 func newRootCommand() *cobra.Command {
 	root := &cobra.Command{Use: "pickbay", Short: "The Pickbay server", SilenceUsage: true, SilenceErrors: true}
 	root.AddCommand(newServeCommand(), newMigrateCommand())
+	root.AddCommand(newTicketsCommand(openApp))
 	return root
 }
 

@@ -9,6 +9,7 @@ import (
 	"pickbay/server/internal/product"
 	"pickbay/server/internal/service"
 	"pickbay/server/internal/store"
+	"pickbay/server/internal/support"
 	"pickbay/server/internal/team"
 )
 
@@ -22,6 +23,7 @@ func newHandlers(hub *live.Hub, dependencies service.Dependencies) *httpapi.Hand
 		Orders:       order.NewService(dependencies),
 		Products:     product.NewService(dependencies),
 		Stores:       store.NewService(dependencies, authService),
+		Support:      support.NewService(dependencies),
 		Team:         team.NewService(dependencies, authService),
 	}
 }

@@ -17,6 +17,7 @@ import (
 	"pickbay/server/internal/push"
 	"pickbay/server/internal/service"
 	"pickbay/server/internal/store"
+	"pickbay/server/internal/support"
 	"pickbay/server/internal/team"
 )
 
@@ -30,6 +31,7 @@ type Handlers struct {
 	Orders     *order.Service
 	Products   *product.Service
 	Stores     *store.Service
+	Support    *support.Service
 	Team       *team.Service
 }
 
