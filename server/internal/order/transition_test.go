@@ -92,15 +92,15 @@ func TestAllowedActions(t *testing.T) {
 		retailer, picker actions
 	}{
 		{"delivery", "pending", actions{"accept", "reject"}, nil},
-		{"delivery", "accepted", actions{"assignPicker", "assignDriver", "updateItems", "cancel"}, nil},
-		{"delivery", "preparing", actions{"assignPicker", "assignDriver", "updateItems", "cancel"}, actions{"updateItems", "pack"}},
-		{"delivery", "packed", actions{"assignPicker", "assignDriver", "dispatch", "cancel"}, actions{}},
+		{"delivery", "accepted", actions{"assignPicker", "assignDriver", "updateItems", "adjustItems", "extendTime", "cancel"}, nil},
+		{"delivery", "preparing", actions{"assignPicker", "assignDriver", "updateItems", "adjustItems", "extendTime", "cancel"}, actions{"updateItems", "pack"}},
+		{"delivery", "packed", actions{"assignPicker", "assignDriver", "dispatch", "adjustItems", "extendTime", "cancel"}, actions{}},
 		{"delivery", "dispatched", actions{"complete"}, actions{}},
 		{"delivery", "completed", actions{}, actions{}},
 		{"delivery", "cancelled", actions{}, actions{}},
-		{"pickup", "accepted", actions{"assignPicker", "updateItems", "cancel"}, nil},
-		{"pickup", "preparing", actions{"assignPicker", "updateItems", "cancel"}, actions{"updateItems", "pack"}},
-		{"pickup", "packed", actions{"assignPicker", "complete", "cancel"}, actions{"complete"}},
+		{"pickup", "accepted", actions{"assignPicker", "updateItems", "adjustItems", "extendTime", "cancel"}, nil},
+		{"pickup", "preparing", actions{"assignPicker", "updateItems", "adjustItems", "extendTime", "cancel"}, actions{"updateItems", "pack"}},
+		{"pickup", "packed", actions{"assignPicker", "complete", "adjustItems", "extendTime", "cancel"}, actions{"complete"}},
 	} {
 		path := "/orders/" + createUnblockedOrder(store, testCase.fulfilment, testCase.status).ID.String()
 		name := fmt.Sprintf("%s %s", testCase.fulfilment, testCase.status)
