@@ -166,6 +166,27 @@ paths:
                 $ref: "#/components/schemas/Dashboard"
         default:
           $ref: "#/components/responses/Error"
+  /marketplace/order-changes:
+    get:
+      operationId: listOrderFeed
+      summary: Lists the changes of every store's orders after a cursor, oldest first.
+      description: >
+        No committed change is skipped, and the changes of one store are in the order in which they happened. Changes
+        are kept for 30 days; a cursor that would skip one gets 409 `cursor_expired`.
+      x-roles:
+        - marketplace
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The next changes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OrderFeedPage"
+        default:
+          $ref: "#/components/responses/Error"
   /orders:
     get:
       operationId: listOrders
@@ -677,6 +698,42 @@ paths:
                 $ref: "#/components/schemas/ProductPage"
         default:
           $ref: "#/components/responses/Error"
+  /reports:
+    get:
+      operationId: getReport
+      summary: Returns the figures of a range, of each of its days and of the equally long range before it.
+      x-roles:
+        - retailer
+      parameters:
+        - $ref: "#/components/parameters/FromDate"
+        - $ref: "#/components/parameters/ToDate"
+      responses:
+        "200":
+          description: The report.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Report"
+        default:
+          $ref: "#/components/responses/Error"
+  /reports/products:
+    get:
+      operationId: getProductReport
+      summary: Returns the five products of a range that sold most, and the five that were most often unavailable.
+      x-roles:
+        - retailer
+      parameters:
+        - $ref: "#/components/parameters/FromDate"
+        - $ref: "#/components/parameters/ToDate"
+      responses:
+        "200":
+          description: The two rankings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProductReport"
+        default:
+          $ref: "#/components/responses/Error"
   /auth/login:
     post:
       operationId: login
@@ -1115,6 +1172,134 @@ paths:
                 $ref: "#/components/schemas/MemberOrderPage"
         default:
           $ref: "#/components/responses/Error"
+  /wallet:
+    get:
+      operationId: getWallet
+      summary: Returns the balance, which is the sum of every transaction.
+      x-roles:
+        - retailer
+      responses:
+        "200":
+          description: The wallet.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Wallet"
+        default:
+          $ref: "#/components/responses/Error"
+  /wallet/transactions:
+    get:
+      operationId: listWalletTransactions
+      summary: Lists transactions, newest first.
+      x-roles:
+        - retailer
+      parameters:
+        - name: type
+          in: query
+          schema:
+            $ref: "#/components/schemas/WalletTransactionType"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of transactions.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WalletTransactionPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /wallet/statement:
+    get:
+      operationId: getWalletStatement
+      summary: Returns the transactions of a range as CSV, between its opening and closing balance.
+      x-roles:
+        - retailer
+      parameters:
+        - $ref: "#/components/parameters/FromDate"
+        - $ref: "#/components/parameters/ToDate"
+      responses:
+        "200":
+          description: The statement, in UTF-8.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+          content:
+            text/csv:
+              schema:
+                type: string
+        default:
+          $ref: "#/components/responses/Error"
+  /marketplace/stores/{id}/wallet:
+    get:
+      operationId: getMarketplaceWallet
+      summary: Returns a store's balance, which limits its next payout.
+      x-roles:
+        - marketplace
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The wallet.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Wallet"
+        default:
+          $ref: "#/components/responses/Error"
+  /marketplace/stores/{id}/orders/{orderId}/refunds:
+    post:
+      operationId: refundOrder
+      summary: Refunds all or part of a completed order.
+      description: Refusals are 409 `order_not_completed`, and 409 `refund_exceeds_earning` with `refundableMinor`.
+      x-roles:
+        - marketplace
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/OrderId"
+        - $ref: "#/components/parameters/RequiredIdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WalletDebit"
+      responses:
+        "201":
+          description: The transaction, with a negative amount.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WalletTransaction"
+        default:
+          $ref: "#/components/responses/Error"
+  /marketplace/stores/{id}/payouts:
+    post:
+      operationId: createPayout
+      summary: Records a payout to the store.
+      description: The refusal is 409 `payout_exceeds_balance` with `balanceMinor`.
+      x-roles:
+        - marketplace
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/RequiredIdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WalletDebit"
+      responses:
+        "201":
+          description: The transaction, with a negative amount.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WalletTransaction"
+        default:
+          $ref: "#/components/responses/Error"
 components:
   securitySchemes:
     bearerToken:
@@ -1176,6 +1361,24 @@ components:
         minimum: 1
         maximum: 5000
         default: 1000
+    FromDate:
+      name: from
+      in: query
+      required: true
+      description: The first day, in the store's timezone.
+      schema:
+        type: string
+        format: date
+        maxLength: 10
+    ToDate:
+      name: to
+      in: query
+      required: true
+      description: The last day. A range spans at most 2 years.
+      schema:
+        type: string
+        format: date
+        maxLength: 10
   responses:
     Error:
       description: The request was refused or failed.
@@ -1400,6 +1603,62 @@ components:
           type: boolean
         hasPicker:
           type: boolean
+    OrderFeedPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - hasMore
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/OrderFeedEntry"
+        nextCursor:
+          type: string
+          description: Where to resume. An empty page has one too.
+        hasMore:
+          type: boolean
+          description: Whether further changes are waiting already.
+    OrderFeedEntry:
+      type: object
+      description: An order as one change left it.
+      required:
+        - sequenceNumber
+        - storeId
+        - orderId
+        - number
+        - revision
+        - status
+        - totalMinor
+        - readyBy
+      properties:
+        sequenceNumber:
+          type: integer
+          format: int64
+          description: Identifies the change; consecutive across stores.
+        storeId:
+          type: string
+          format: uuid
+        orderId:
+          type: string
+          format: uuid
+        number:
+          type: string
+        revision:
+          type: integer
+          format: int64
+        status:
+          $ref: "#/components/schemas/OrderStatus"
+        totalMinor:
+          type: integer
+          format: int64
+        readyBy:
+          type: string
+          format: date-time
+          nullable: true
+        cancelReasonCode:
+          $ref: "#/components/schemas/CancelReasonCode"
     OrderStatus:
       type: string
       enum:
@@ -2069,6 +2328,177 @@ components:
         nextCursor:
           type: string
           nullable: true
+    Report:
+      type: object
+      required:
+        - current
+        - previous
+        - days
+        - cancellations
+      properties:
+        current:
+          $ref: "#/components/schemas/ReportPeriod"
+        previous:
+          $ref: "#/components/schemas/ReportPeriod"
+        days:
+          type: array
+          description: Every day of the range, oldest first.
+          items:
+            $ref: "#/components/schemas/ReportDay"
+        cancellations:
+          type: array
+          description: The cancelled orders by reason, most frequent first. Missed orders are in missedCount instead.
+          items:
+            $ref: "#/components/schemas/CancellationCount"
+    ReportPeriod:
+      type: object
+      description: Orders count on the day on which they were placed, and amounts on the day of their transaction.
+      required:
+        - from
+        - to
+        - orderCount
+        - cancelledCount
+        - missedCount
+        - cancellationRate
+        - grossMinor
+        - feesMinor
+        - refundsMinor
+        - netMinor
+        - averageAcceptSeconds
+        - averagePackSeconds
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        orderCount:
+          type: integer
+          format: int64
+        cancelledCount:
+          type: integer
+          format: int64
+          description: Includes missedCount.
+        missedCount:
+          type: integer
+          format: int64
+        cancellationRate:
+          type: number
+          format: double
+          description: cancelledCount / orderCount, or 0.
+        grossMinor:
+          type: integer
+          format: int64
+        feesMinor:
+          type: integer
+          format: int64
+          description: A magnitude.
+        refundsMinor:
+          type: integer
+          format: int64
+          description: A magnitude.
+        netMinor:
+          type: integer
+          format: int64
+        averageAcceptSeconds:
+          type: integer
+          format: int64
+          nullable: true
+          description: From placed to accepted.
+        averagePackSeconds:
+          type: integer
+          format: int64
+          nullable: true
+          description: From accepted to packed.
+    ReportDay:
+      type: object
+      required:
+        - date
+        - orderCount
+        - cancelledCount
+        - grossMinor
+        - feesMinor
+        - refundsMinor
+        - netMinor
+      properties:
+        date:
+          type: string
+          format: date
+        orderCount:
+          type: integer
+          format: int64
+        cancelledCount:
+          type: integer
+          format: int64
+        grossMinor:
+          type: integer
+          format: int64
+        feesMinor:
+          type: integer
+          format: int64
+        refundsMinor:
+          type: integer
+          format: int64
+        netMinor:
+          type: integer
+          format: int64
+    CancellationCount:
+      type: object
+      required:
+        - reasonCode
+        - orderCount
+      properties:
+        reasonCode:
+          $ref: "#/components/schemas/CancelReasonCode"
+        orderCount:
+          type: integer
+          format: int64
+    ProductReport:
+      type: object
+      required:
+        - topProducts
+        - unavailableProducts
+      properties:
+        topProducts:
+          type: array
+          items:
+            $ref: "#/components/schemas/ProductFigures"
+        unavailableProducts:
+          type: array
+          items:
+            $ref: "#/components/schemas/ProductFigures"
+    ProductFigures:
+      type: object
+      required:
+        - productId
+        - name
+        - category
+        - deleted
+        - soldQty
+        - salesMinor
+        - unavailableCount
+      properties:
+        productId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        category:
+          type: string
+        deleted:
+          type: boolean
+        soldQty:
+          type: integer
+          format: int64
+          description: Units supplied in completed orders, also as a substitute.
+        salesMinor:
+          type: integer
+          format: int64
+        unavailableCount:
+          type: integer
+          format: int64
+          description: Order lines that were unavailable or short.
     AccountRole:
       type: string
       enum:
@@ -2699,3 +3129,102 @@ components:
         nextCursor:
           type: string
           nullable: true
+    Wallet:
+      type: object
+      required:
+        - balanceMinor
+        - currency
+        - today
+        - dayEndsAt
+      properties:
+        balanceMinor:
+          type: integer
+          format: int64
+          description: Negative when a refund follows a payout.
+        currency:
+          $ref: "#/components/schemas/Currency"
+        today:
+          type: string
+          format: date
+          description: The current date in the store's timezone.
+        dayEndsAt:
+          type: string
+          format: date-time
+        lastPayout:
+          $ref: "#/components/schemas/WalletTransaction"
+    WalletTransactionType:
+      type: string
+      enum:
+        - earning
+        - fee
+        - refund
+        - payout
+    WalletTransaction:
+      type: object
+      required:
+        - id
+        - storeId
+        - orderId
+        - orderNumber
+        - type
+        - amountMinor
+        - note
+        - createdAt
+        - date
+      properties:
+        id:
+          type: string
+          format: uuid
+        storeId:
+          type: string
+          format: uuid
+        orderId:
+          type: string
+          format: uuid
+          nullable: true
+        orderNumber:
+          type: string
+          nullable: true
+        type:
+          $ref: "#/components/schemas/WalletTransactionType"
+        amountMinor:
+          type: integer
+          format: int64
+          description: Only an earning is positive.
+        note:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        date:
+          type: string
+          format: date
+          description: The date of createdAt in the store's timezone.
+    WalletTransactionPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/WalletTransaction"
+        nextCursor:
+          type: string
+          nullable: true
+    WalletDebit:
+      type: object
+      required:
+        - amountMinor
+      properties:
+        amountMinor:
+          type: integer
+          format: int64
+          minimum: 1
+          maximum: 9007199254740991
+        note:
+          type: string
+          maxLength: 200
+          description: A refund's reason or a payout's reference, which the retailer sees.
+          x-go-type-skip-optional-pointer: true

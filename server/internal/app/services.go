@@ -6,11 +6,14 @@ import (
 	"pickbay/server/internal/httpapi"
 	"pickbay/server/internal/live"
 	"pickbay/server/internal/order"
+	"pickbay/server/internal/orderfeed"
 	"pickbay/server/internal/product"
+	"pickbay/server/internal/report"
 	"pickbay/server/internal/service"
 	"pickbay/server/internal/store"
 	"pickbay/server/internal/support"
 	"pickbay/server/internal/team"
+	"pickbay/server/internal/wallet"
 )
 
 func newHandlers(hub *live.Hub, dependencies service.Dependencies) *httpapi.Handlers {
@@ -25,5 +28,8 @@ func newHandlers(hub *live.Hub, dependencies service.Dependencies) *httpapi.Hand
 		Stores:       store.NewService(dependencies, authService),
 		Support:      support.NewService(dependencies),
 		Team:         team.NewService(dependencies, authService),
+		Wallet:       wallet.NewService(dependencies),
+		Reports:      report.NewService(dependencies),
+		OrderFeed:    orderfeed.NewService(dependencies),
 	}
 }

@@ -13,12 +13,15 @@ import (
 	"pickbay/server/internal/dashboard"
 	"pickbay/server/internal/live"
 	"pickbay/server/internal/order"
+	"pickbay/server/internal/orderfeed"
 	"pickbay/server/internal/product"
 	"pickbay/server/internal/push"
+	"pickbay/server/internal/report"
 	"pickbay/server/internal/service"
 	"pickbay/server/internal/store"
 	"pickbay/server/internal/support"
 	"pickbay/server/internal/team"
+	"pickbay/server/internal/wallet"
 )
 
 // Handlers implements the contract's operations on the domain services.
@@ -33,6 +36,9 @@ type Handlers struct {
 	Stores     *store.Service
 	Support    *support.Service
 	Team       *team.Service
+	Wallet     *wallet.Service
+	Reports    *report.Service
+	OrderFeed  *orderfeed.Service
 }
 
 func init() {

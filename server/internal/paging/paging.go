@@ -38,9 +38,15 @@ func SplitPage[Row, Key any](rows []Row, limit int32, getKey func(Row) Key) ([]R
 	if len(rows) <= int(limit) {
 		return rows, nil, nil
 	}
-	encoded, err := json.Marshal(getKey(rows[limit-1]))
+	cursor, err := EncodeCursor(getKey(rows[limit-1]))
+	return rows[:limit], &cursor, err
+}
+
+// EncodeCursor is the inverse of DecodeCursor.
+func EncodeCursor[Key any](key Key) (string, error) {
+	encoded, err := json.Marshal(key)
 	if err != nil {
-		return nil, nil, fmt.Errorf("encode cursor: %w", err)
+		return "", fmt.Errorf("encode cursor: %w", err)
 	}
-	return rows[:limit], new(base64.RawURLEncoding.EncodeToString(encoded)), nil
+	return base64.RawURLEncoding.EncodeToString(encoded), nil
 }
