@@ -240,7 +240,7 @@ func TestTimelineRecordsEachChangeButNoTick(t *testing.T) {
 func TestChangePastTheLimitIsRefused(t *testing.T) {
 	store := startPickingStore(t)
 	order := store.adjustFirstLine(store.createOrder(api.OrderStatusPreparing), 2, uuid.Nil)
-	store.server.Exec("UPDATE orders SET changes = (SELECT jsonb_agg(changes -> 0) FROM generate_series(1, 2000))")
+	store.server.Exec("UPDATE orders SET changes = to_jsonb(array_fill(changes -> 0, ARRAY[2000]))")
 
 	store.sendAdjustment(order, 1, uuid.Nil).RequireError(http.StatusUnprocessableEntity, "too_many_changes")
 }
