@@ -1,0 +1,10 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    [
+      'transform-inline-environment-variables',
+      { include: ['PICKBAY_API_URL'] },
+    ],
+    'react-native-worklets/plugin',
+  ],
+};

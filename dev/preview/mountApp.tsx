@@ -1,0 +1,15 @@
+import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
+import { App } from '../../src/App';
+import { createXhrNetwork } from '../../src/shared/api/xhrNetwork';
+import { createFakeServices } from '../stand-ins/createFakeServices';
+
+/** Runs the app in the browser, against the real API behind Vite's proxy. */
+export function mountApp(container: HTMLElement): void {
+  enableScreens(); // Hides inactive screens, as the phone does.
+  const services = createFakeServices(
+    createXhrNetwork(`${location.origin}/api`),
+    localStorage,
+  );
+  createRoot(container).render(<App services={services} />);
+}

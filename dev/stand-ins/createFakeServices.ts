@@ -1,0 +1,19 @@
+import type { DeviceServices } from '../../src/shared/services/DeviceServices';
+import type { Network } from '../../src/shared/services/Network';
+import {
+  createFakePreferenceStorage,
+  createFakeTokenStorage,
+  type KeyValueBackend,
+} from './KeyValueStorage';
+
+/** Returns stand-ins for the phone's services, for the preview and for component tests. They touch the DOM only when called. */
+export function createFakeServices(
+  network: Network,
+  backend: KeyValueBackend,
+): DeviceServices {
+  return {
+    network,
+    preferences: createFakePreferenceStorage(backend),
+    tokenStorage: createFakeTokenStorage(backend),
+  };
+}

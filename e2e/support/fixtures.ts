@@ -1,0 +1,52 @@
+import { test as base, type BrowserContext, type Page } from '@playwright/test';
+import type { AccountRole } from '../../src/shared/api/schema.generated';
+import { Backend, type FixtureStore, type Person } from './Backend';
+import { startStack, type Stack } from './startStack';
+
+export { expect } from '@playwright/test';
+
+interface TestFixtures {
+  backend: Backend;
+  /** A new store that is open all day, with a team and six products. */
+  store: FixtureStore;
+  /** Opens the app at `path` on a device of its own, already signed in. */
+  openApp: (person: Person, role: AccountRole, path?: string) => Promise<Page>;
+}
+
+/** Each worker has a server and a clock of its own, and each test a store of its own. */
+export const test = base.extend<TestFixtures, { stack: Stack }>({
+  stack: [
+    async ({}, provide) => {
+      const stack = await startStack();
+      await provide(stack);
+      await stack.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+  baseURL: ({ stack }, provide) => provide(stack.previewUrl),
+  backend: ({ stack }, provide) => provide(new Backend(stack.apiUrl)),
+  store: async ({ backend }, provide) => provide(await backend.createStore()),
+  openApp: async ({ backend, browser, stack }, provide) => {
+    const contexts: BrowserContext[] = [];
+    const pageErrors: Error[] = [];
+    await provide(async (person, role, path = '/home') => {
+      const session = {
+        name: 'session',
+        value: JSON.stringify(await backend.createSession(person, role)),
+      };
+      const context = await browser.newContext({
+        storageState: {
+          cookies: [],
+          origins: [{ origin: stack.previewUrl, localStorage: [session] }],
+        },
+      });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', error => pageErrors.push(error));
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map(context => context.close()));
+    base.expect(pageErrors).toEqual([]);
+  },
+});

@@ -1,0 +1,4 @@
+export { version as APP_VERSION } from '../../package.json';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+export const DEEP_LINK_PREFIX = 'pickbay://';

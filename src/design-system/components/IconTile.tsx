@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import type { IconComponent } from '../icons/types';
+import { useTheme } from '../theme';
+import { RADIUS, SIZE, type Tone } from '../tokens';
+
+interface IconTileProps {
+  icon: IconComponent;
+  tone?: Tone;
+  size?: number;
+  isRound?: boolean;
+}
+
+export function IconTile({
+  icon: Glyph,
+  tone = 'info',
+  size = SIZE.touchTarget,
+  isRound = false,
+}: IconTileProps) {
+  const palette = useTheme().colors.tones[tone];
+  const shape = {
+    width: size,
+    height: size,
+    borderRadius: isRound ? RADIUS.full : Math.min(RADIUS.tile, size / 3),
+  };
+  return (
+    <View
+      style={[styles.tile, shape, { backgroundColor: palette.background }]}
+      aria-hidden
+    >
+      <Glyph size={Math.round(size * 0.48)} color={palette.foreground} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { useTheme } from '../theme';
+import { RADIUS, SIZE, SPACING } from '../tokens';
+import { Card, ListCard } from './Card';
+import { Pulse } from './Pulse';
+import { Column, Row } from './Stack';
+
+type SkeletonShape = 'summary' | 'card' | 'rows';
+
+function Block({
+  width = '100%',
+  height,
+}: {
+  width?: DimensionValue;
+  height: number;
+}) {
+  return (
+    <View
+      style={[
+        styles.block,
+        { width, height, backgroundColor: useTheme().colors.border },
+      ]}
+    />
+  );
+}
+
+function SkeletonRow() {
+  return (
+    <Row gap="md" style={styles.row}>
+      <Block width={SIZE.touchTarget} height={SIZE.touchTarget} />
+      <Column gap="sm" fill>
+        <Block width="60%" height={14} />
+        <Block width="35%" height={10} />
+      </Column>
+    </Row>
+  );
+}
+
+const SHAPES: Record<SkeletonShape, () => ReactElement> = {
+  summary: () => <Block height={136} />,
+  card: () => (
+    <Card>
+      <SkeletonRow />
+      <Block height={SIZE.button} />
+    </Card>
+  ),
+  rows: () => (
+    <ListCard>
+      {[0, 1, 2, 3].map(index => (
+        <SkeletonRow key={index} />
+      ))}
+    </ListCard>
+  ),
+};
+
+/** Stands in for loading content, with one shape for each of its parts. */
+export function Skeleton({ shapes }: { shapes: readonly SkeletonShape[] }) {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      <Pulse style={styles.shapes}>
+        {shapes.map((shape, index) => (
+          <View key={index}>{SHAPES[shape]()}</View>
+        ))}
+      </Pulse>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shapes: { gap: SPACING.md },
+  block: { borderRadius: RADIUS.control },
+  row: { paddingVertical: SPACING.md },
+});

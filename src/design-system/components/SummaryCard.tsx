@@ -1,0 +1,31 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useTheme } from '../theme';
+import { RADIUS, SPACING } from '../tokens';
+import { GradientFill } from './GradientFill';
+
+/** The screen's one navy card. Its text uses the colours onSummary, onSummaryMuted and accent. */
+export function SummaryCard({ style, children, ...props }: ViewProps) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.card,
+        { backgroundColor: colors.summaryGradient[1] },
+        style,
+      ]}
+      {...props}
+    >
+      <GradientFill stops={colors.summaryGradient} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    padding: SPACING.lg,
+    gap: SPACING.md,
+    borderRadius: RADIUS.summary,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,34 @@
+import Realm from 'realm';
+import type { PreferenceStorage } from '../shared/services/PreferenceStorage';
+
+const PREFERENCE_SCHEMA = {
+  name: 'Preference',
+  primaryKey: 'key',
+  properties: { key: 'string', value: 'string' },
+};
+
+export class RealmPreferenceStorage implements PreferenceStorage {
+  private readonly realm = new Realm({
+    path: 'preferences.realm',
+    schema: [PREFERENCE_SCHEMA],
+  });
+
+  getValue(key: string): string | null {
+    return (
+      this.realm.objectForPrimaryKey<{ key: string; value: string }>(
+        PREFERENCE_SCHEMA.name,
+        key,
+      )?.value ?? null
+    );
+  }
+
+  setValue(key: string, value: string): void {
+    this.realm.write(() =>
+      this.realm.create(
+        PREFERENCE_SCHEMA.name,
+        { key, value },
+        Realm.UpdateMode.Modified,
+      ),
+    );
+  }
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { toApiError } from '../shared/api/ApiError';
+import type { Order, TransitionRequest } from '../shared/api/schema.generated';
+import { useAppSelector } from '../shared/redux/hooks';
+import {
+  selectNewestOrder,
+  useGetOrderQuery,
+  useTransitionOrderMutation,
+} from '../shared/redux/ordersApi';
+import { useRunAction } from './useRunAction';
+
+/** Returns the order at once from any cached list, while its own request is running. */
+export function useOrder(orderId: string) {
+  const { error, isFetching, refetch } = useGetOrderQuery(orderId);
+  const newestOrder = useAppSelector(state =>
+    selectNewestOrder(state, orderId),
+  );
+  const isGone =
+    error !== undefined && [404, 422].includes(toApiError(error).status);
+  return {
+    data: isGone ? undefined : newestOrder,
+    error,
+    isFetching,
+    refetch,
+    isGone,
+  };
+}
+
+export type TransitionTarget = Exclude<
+  Order['status'],
+  'pending' | 'preparing'
+>;
+
+/** Changes the status of `order`, provided that it still has the status on screen. */
+export function useOrderTransition(order: Order) {
+  const { t } = useTranslation();
+  const runAction = useRunAction();
+  const [sendTransition, { isLoading }] = useTransitionOrderMutation();
+  const transitionTo = (
+    status: TransitionTarget,
+    cancellation?: Pick<TransitionRequest, 'reason' | 'reasonCode'>,
+  ) =>
+    runAction(
+      () =>
+        sendTransition({
+          orderId: order.id,
+          status,
+          expectedStatus: order.status,
+          ...cancellation,
+        }).unwrap(),
+      t(`orders.changed.${status}`, { number: order.number }),
+    );
+  return { transitionTo, isLoading };
+}

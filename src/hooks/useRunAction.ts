@@ -1,0 +1,38 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../design-system';
+import { isOutcomeUnknown, toApiError } from '../shared/api/ApiError';
+import { translateError } from '../shared/i18n/translateError';
+
+type RunAction = (
+  action: () => Promise<unknown>,
+  successMessage?: string,
+) => Promise<boolean>;
+
+/** Returns a function that runs a write, reports the outcome in a toast, and resolves to whether it succeeded. */
+export function useRunAction(): RunAction {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  return useCallback(
+    async function runAction(action, successMessage): Promise<boolean> {
+      try {
+        await action();
+        if (successMessage) {
+          showToast(successMessage);
+        }
+        return true;
+      } catch (error) {
+        const retry = {
+          label: t('common.retry'),
+          onPress: () => runAction(action, successMessage),
+        };
+        showToast(translateError(error), {
+          tone: 'error',
+          action: isOutcomeUnknown(toApiError(error)) ? retry : undefined,
+        });
+        return false;
+      }
+    },
+    [showToast, t],
+  );
+}

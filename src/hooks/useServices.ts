@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react';
+import type { DeviceServices } from '../shared/services/DeviceServices';
+
+export const ServicesContext = createContext<DeviceServices | null>(null);
+
+export function useServices(): DeviceServices {
+  const services = useContext(ServicesContext);
+  if (!services) {
+    throw new Error('useServices requires a ServicesContext ancestor');
+  }
+  return services;
+}

@@ -1,0 +1,187 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import House from 'lucide-react-native/icons/house';
+import Package from 'lucide-react-native/icons/package';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Store from 'lucide-react-native/icons/store';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withSpring,
+} from 'react-native-reanimated';
+import {
+  GradientFill,
+  Icon,
+  MOTION,
+  RADIUS,
+  SIZE,
+  SPACING,
+  Text,
+  Touchable,
+  useCardStyle,
+  useTheme,
+  type IconComponent,
+} from '../design-system';
+import { usePendingOrders } from '../hooks/usePendingOrders';
+import { useTabBarSpace } from '../hooks/useTabBarSpace';
+import type { TabParamList } from '../shared/routes';
+
+type TabName = keyof TabParamList;
+
+const TAB_ICONS: Record<TabName, IconComponent> = {
+  Dashboard: House,
+  Orders: ReceiptText,
+  Store,
+  Inventory: Package,
+  Team: Users,
+  Wallet,
+};
+
+export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const bottom = useTabBarSpace() - SIZE.tabBar;
+  const pendingCount = usePendingOrders().data?.length ?? 0;
+  const [tabLayouts, setTabLayouts] = useState<Record<number, LayoutRectangle>>(
+    {},
+  );
+
+  function selectTab({ key, name }: (typeof state.routes)[number]): void {
+    if (
+      !navigation.emit({
+        type: 'tabPress',
+        target: key,
+        canPreventDefault: true,
+      }).defaultPrevented
+    ) {
+      navigation.navigate(name);
+    }
+  }
+
+  return (
+    <View
+      style={[
+        useCardStyle(),
+        styles.bar,
+        { bottom, boxShadow: colors.floatingShadow },
+      ]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {tabLayouts[state.index] && (
+          <SelectionIndicator layout={tabLayouts[state.index]} />
+        )}
+        {state.routes.map((route, index) => {
+          const name = route.name as TabName;
+          const label = t(`common.tabs.${name}`);
+          const isSelected = index === state.index;
+          const color = isSelected ? 'onPrimary' : 'textSecondary';
+          const badgeCount = name === 'Orders' ? pendingCount : 0;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              aria-label={
+                badgeCount > 0
+                  ? t('common.tabWithPending', { label, count: badgeCount })
+                  : label
+              }
+              onPress={() => selectTab(route)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setTabLayouts(layouts =>
+                  layout.width > 0 ? { ...layouts, [index]: layout } : layouts,
+                )
+              }
+              style={styles.tab}
+            >
+              <View>
+                <Icon icon={TAB_ICONS[name]} color={color} />
+                {badgeCount > 0 && (
+                  <View
+                    style={[
+                      styles.badge,
+                      { backgroundColor: colors.dangerFill },
+                    ]}
+                  >
+                    <Text
+                      variant="tabLabel"
+                      color="onFill"
+                      allowFontScaling={false}
+                      numberOfLines={1}
+                    >
+                      {badgeCount}
+                    </Text>
+                  </View>
+                )}
+              </View>
+              <Text variant="tabLabel" color={color} allowFontScaling={false}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+function SelectionIndicator({
+  layout: { x, width },
+}: {
+  layout: LayoutRectangle;
+}) {
+  const { colors } = useTheme();
+  const position = useAnimatedStyle(
+    () => ({
+      left: withSpring(x, MOTION.spring),
+      width: withSpring(width, MOTION.spring),
+    }),
+    [x, width],
+  );
+  return (
+    <Animated.View style={[styles.indicator, position]}>
+      <GradientFill stops={colors.primaryGradient} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '94%',
+    maxWidth: 520,
+    height: SIZE.tabBar,
+    padding: 5,
+    borderRadius: RADIUS.tabBar,
+  },
+  tabs: { flex: 1, flexDirection: 'row' },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 3,
+  },
+  indicator: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
+  badge: {
+    position: 'absolute',
+    top: -6,
+    left: 14,
+    minWidth: 18,
+    height: 18,
+    paddingHorizontal: SPACING.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+  },
+});

@@ -1,0 +1,19 @@
+import { PickerOrderScreen } from '../view/screens/picker/PickerOrderScreen';
+import { PickerQueueScreen } from '../view/screens/picker/PickerQueueScreen';
+import { ACCOUNT_SCREENS, PUBLIC_SCREENS } from './sharedScreens';
+import { Stack, STACK_OPTIONS } from './stack';
+
+export function PickerNavigator() {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="PickerQueue" component={PickerQueueScreen} />
+      <Stack.Screen
+        name="Order"
+        component={PickerOrderScreen}
+        getId={({ params }) => params.orderId}
+      />
+      {ACCOUNT_SCREENS}
+      {PUBLIC_SCREENS}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,21 @@
+import { OrderDetailScreen } from '../view/screens/order-detail/OrderDetailScreen';
+import { OrderHistoryScreen } from '../view/screens/orders/OrderHistoryScreen';
+import { RetailerTabs } from './RetailerTabs';
+import { ACCOUNT_SCREENS, PUBLIC_SCREENS } from './sharedScreens';
+import { Stack, STACK_OPTIONS } from './stack';
+
+export function RetailerNavigator() {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Tabs" component={RetailerTabs} />
+      <Stack.Screen
+        name="Order"
+        component={OrderDetailScreen}
+        getId={({ params }) => params.orderId}
+      />
+      <Stack.Screen name="OrderHistory" component={OrderHistoryScreen} />
+      {ACCOUNT_SCREENS}
+      {PUBLIC_SCREENS}
+    </Stack.Navigator>
+  );
+}

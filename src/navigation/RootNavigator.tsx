@@ -1,0 +1,69 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
+import { PageBackground, ToastProvider, useTheme } from '../design-system';
+import { AccountContext } from '../hooks/useAccount';
+import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
+import { startLiveUpdates } from '../shared/redux/liveUpdates';
+import {
+  selectAccount,
+  selectIsSessionRestored,
+} from '../shared/redux/sessionSlice';
+import { restoreSession } from '../shared/redux/sessionThunks';
+import { LINKING } from './linking';
+import { PickerNavigator } from './PickerNavigator';
+import { RetailerNavigator } from './RetailerNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
+
+const NAVIGATORS = {
+  signedOut: SignedOutNavigator,
+  picker: PickerNavigator,
+  retailer: RetailerNavigator,
+};
+const DOCUMENT_TITLE = { enabled: false };
+
+export function RootNavigator() {
+  const dispatch = useAppDispatch();
+  const { isDark, colors } = useTheme();
+  const isSessionRestored = useAppSelector(selectIsSessionRestored);
+  const account = useAppSelector(selectAccount);
+  const accountId = account?.id;
+  const navigationTheme = useMemo(() => {
+    const base = isDark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.page } };
+  }, [isDark, colors]);
+
+  useEffect(() => {
+    dispatch(restoreSession());
+  }, [dispatch]);
+  useEffect(
+    () => (accountId ? dispatch(startLiveUpdates()) : undefined),
+    [accountId, dispatch],
+  );
+
+  if (!isSessionRestored) {
+    return <PageBackground />;
+  }
+  const role = account?.role ?? 'signedOut';
+  const Navigator = NAVIGATORS[role];
+  // The key discards every screen, sheet and toast of the previous account.
+  return (
+    <AccountContext key={accountId} value={account}>
+      <NavigationContainer
+        linking={LINKING[role]}
+        theme={navigationTheme}
+        documentTitle={DOCUMENT_TITLE}
+      >
+        <ToastProvider>
+          <BottomSheetModalProvider>
+            <Navigator />
+          </BottomSheetModalProvider>
+        </ToastProvider>
+      </NavigationContainer>
+    </AccountContext>
+  );
+}

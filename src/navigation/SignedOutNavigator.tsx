@@ -1,0 +1,12 @@
+import { SignInScreen } from '../view/screens/sign-in/SignInScreen';
+import { PUBLIC_SCREENS } from './sharedScreens';
+import { Stack, STACK_OPTIONS } from './stack';
+
+export function SignedOutNavigator() {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      {PUBLIC_SCREENS}
+    </Stack.Navigator>
+  );
+}

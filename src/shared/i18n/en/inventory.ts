@@ -1,0 +1,3 @@
+export const inventory = {};
+
+export const inventoryErrors = {};

@@ -1,0 +1,3 @@
+export const picking = {};
+
+export const pickingErrors = {};

@@ -1,0 +1,3 @@
+export const team = {};
+
+export const teamErrors = {};

@@ -1,0 +1,3 @@
+export const wallet = {};
+
+export const walletErrors = {};

@@ -1,0 +1,37 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+// Smaller differences are network jitter, and would re-render every countdown.
+const CLOCK_TOLERANCE_MS = 500;
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState: {
+    isServerReachable: true,
+    isStreamOpen: false,
+    /** The server's clock minus the phone's. */
+    clockOffsetMs: 0,
+  },
+  reducers: {
+    reachabilityChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isServerReachable = payload;
+    },
+    streamStateChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isStreamOpen = payload;
+    },
+    clockOffsetMeasured(state, { payload }: PayloadAction<number>) {
+      if (Math.abs(payload - state.clockOffsetMs) > CLOCK_TOLERANCE_MS) {
+        state.clockOffsetMs = payload;
+      }
+    },
+  },
+  selectors: {
+    selectIsOffline: state => !state.isServerReachable,
+    selectIsStreamOpen: state => state.isStreamOpen,
+    selectClockOffsetMs: state => state.clockOffsetMs,
+  },
+});
+
+export const { reachabilityChanged, streamStateChanged, clockOffsetMeasured } =
+  connectionSlice.actions;
+export const { selectIsOffline, selectIsStreamOpen, selectClockOffsetMs } =
+  connectionSlice.selectors;

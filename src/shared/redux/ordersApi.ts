@@ -1,0 +1,159 @@
+import { toApiError } from '../api/ApiError';
+import type {
+  MemberRole,
+  Order,
+  OrderItemUpdate,
+  OrderPage,
+  OrderTab,
+  TransitionRequest,
+} from '../api/schema.generated';
+import { baseApi, CURSOR_PAGING } from './baseApi';
+import { refreshTags } from './refreshTags';
+import type { AppDispatch, AppThunk, RootState } from './store';
+
+export interface OrderListQuery {
+  tab: OrderTab;
+  search?: string;
+}
+
+// Open orders arrive in one page where they can, so that alerts and offline reading cover all of them.
+const PAGE_SIZES: Partial<Record<OrderTab, number>> = {
+  pending: 100,
+  active: 100,
+  preparing: 100,
+  packed: 100,
+};
+const CACHE_LIFETIME_SECONDS = 300;
+
+/** The lifecycle of a mutation that answers with the changed order. */
+export async function applyOrderMutation(
+  { orderId }: { orderId: string },
+  {
+    dispatch,
+    queryFulfilled,
+  }: { dispatch: AppDispatch; queryFulfilled: Promise<{ data: Order }> },
+): Promise<void> {
+  try {
+    dispatch(cacheOrder((await queryFulfilled).data));
+    dispatch(refreshTags(['OrderList', 'Dashboard', 'Team']));
+  } catch (rejection) {
+    // A refusal means that the order on screen may be stale.
+    if (toApiError((rejection as { error: unknown }).error).status > 0) {
+      dispatch(
+        refreshTags(['OrderList', 'Dashboard', { type: 'Order', id: orderId }]),
+      );
+    }
+  }
+}
+
+export const ordersApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listOrders: build.infiniteQuery<OrderPage, OrderListQuery, string | null>({
+      infiniteQueryOptions: CURSOR_PAGING,
+      query: ({ queryArg, pageParam }) => ({
+        url: '/orders',
+        params: {
+          ...queryArg,
+          cursor: pageParam,
+          limit: PAGE_SIZES[queryArg.tab],
+        },
+      }),
+      providesTags: ['OrderList'],
+      keepUnusedDataFor: CACHE_LIFETIME_SECONDS,
+    }),
+    getOrder: build.query<Order, string>({
+      query: orderId => ({ url: `/orders/${encodeURIComponent(orderId)}` }),
+      merge: (cached, received) =>
+        received.revision >= cached.revision ? received : cached,
+      providesTags: (_order, _error, id) => [{ type: 'Order', id }],
+    }),
+    transitionOrder: build.mutation<
+      Order,
+      { orderId: string } & TransitionRequest
+    >({
+      query: ({ orderId, ...data }) => ({
+        method: 'POST',
+        url: `/orders/${orderId}/transition`,
+        data,
+      }),
+      onQueryStarted: applyOrderMutation,
+    }),
+    assignMember: build.mutation<
+      Order,
+      { orderId: string; role: MemberRole; memberId: string }
+    >({
+      query: ({ orderId, role, memberId }) => ({
+        method: 'PUT',
+        url: `/orders/${orderId}/${role}`,
+        data: { memberId },
+      }),
+      onQueryStarted: applyOrderMutation,
+    }),
+    updateOrderItem: build.mutation<
+      Order,
+      { orderId: string; itemId: string } & OrderItemUpdate
+    >({
+      query: ({ orderId, itemId, ...data }) => ({
+        method: 'PATCH',
+        url: `/orders/${orderId}/items/${itemId}`,
+        data,
+      }),
+      onQueryStarted: applyOrderMutation,
+    }),
+  }),
+});
+
+export const {
+  useListOrdersInfiniteQuery,
+  useGetOrderQuery,
+  useTransitionOrderMutation,
+  useAssignMemberMutation,
+  useUpdateOrderItemMutation,
+} = ordersApi;
+
+function selectCachedOrder(
+  state: RootState,
+  orderId: string,
+): Order | undefined {
+  return ordersApi.endpoints.getOrder.select(orderId)(state).data;
+}
+
+/** Returns `order`, or its cached copy if that is newer, so that an older response never wins. */
+export function selectNewerOrder(state: RootState, order: Order): Order {
+  const cached = selectCachedOrder(state, order.id);
+  return cached && cached.revision > order.revision ? cached : order;
+}
+
+/** Returns the newest copy of an order that any query holds. */
+export function selectNewestOrder(
+  state: RootState,
+  orderId: string,
+): Order | undefined {
+  let newest = selectCachedOrder(state, orderId);
+  for (const listQuery of ordersApi.util.selectCachedArgsForQuery(
+    state,
+    'listOrders',
+  )) {
+    const pages =
+      ordersApi.endpoints.listOrders.select(listQuery)(state).data?.pages ?? [];
+    const listed = pages
+      .flatMap(page => page.items)
+      .find(order => order.id === orderId);
+    if (listed && (!newest || listed.revision > newest.revision)) {
+      newest = listed;
+    }
+  }
+  return newest;
+}
+
+function cacheOrder(order: Order): AppThunk {
+  return (dispatch, getState) => {
+    if (selectNewerOrder(getState(), order) === order) {
+      dispatch(
+        ordersApi.util.upsertQueryEntries([
+          { endpointName: 'getOrder', arg: order.id, value: order },
+        ]),
+      );
+    }
+  };
+}

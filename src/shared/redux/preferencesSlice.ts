@@ -1,0 +1,41 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { PreferenceStorage } from '../services/PreferenceStorage';
+import type { AppThunk } from './store';
+
+export interface Preferences {
+  theme: 'system' | 'light' | 'dark';
+}
+
+const STORAGE_KEY = 'preferences';
+const DEFAULT_PREFERENCES: Preferences = { theme: 'system' };
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState: DEFAULT_PREFERENCES,
+  reducers: {
+    preferencesChanged: (
+      state,
+      { payload }: PayloadAction<Partial<Preferences>>,
+    ) => ({ ...state, ...payload }),
+  },
+  selectors: { selectPreferences: state => state },
+});
+
+export const { selectPreferences } = preferencesSlice.selectors;
+
+export function loadPreferences(storage: PreferenceStorage): Preferences {
+  return {
+    ...DEFAULT_PREFERENCES,
+    ...JSON.parse(storage.getValue(STORAGE_KEY) ?? '{}'),
+  };
+}
+
+export function savePreferences(changes: Partial<Preferences>): AppThunk {
+  return (dispatch, getState, { services }) => {
+    dispatch(preferencesSlice.actions.preferencesChanged(changes));
+    services.preferences.setValue(
+      STORAGE_KEY,
+      JSON.stringify(getState().preferences),
+    );
+  };
+}

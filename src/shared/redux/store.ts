@@ -1,0 +1,62 @@
+import {
+  combineSlices,
+  configureStore,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { ApiClient } from '../api/ApiClient';
+import type { DeviceServices } from '../services/DeviceServices';
+import { baseApi, type ThunkExtra } from './baseApi';
+import { connectionSlice, reachabilityChanged } from './connectionSlice';
+import { loadPreferences, preferencesSlice } from './preferencesSlice';
+import { accountChanged, sessionSlice } from './sessionSlice';
+
+const rootReducer = combineSlices(
+  baseApi,
+  connectionSlice,
+  preferencesSlice,
+  sessionSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkExtra,
+  UnknownAction
+>;
+export type AppStore = ReturnType<typeof createStore>;
+
+export function createStore(services: DeviceServices) {
+  const client: ApiClient = new ApiClient(services, {
+    onAccountChange(account): void {
+      // The cache belongs to one account. It is reset before a sign-in too, since late responses may have arrived.
+      const isAnotherAccount =
+        account?.id !== store.getState().session.account?.id;
+      store.dispatch(accountChanged(account));
+      if (isAnotherAccount) {
+        store.dispatch(baseApi.util.resetApiState());
+      }
+    },
+    onReachabilityChange(isReachable): void {
+      if (isReachable !== store.getState().connection.isServerReachable) {
+        store.dispatch(reachabilityChanged(isReachable));
+      }
+    },
+  });
+  const extraArgument: ThunkExtra = { client, services };
+  const store = configureStore({
+    reducer: rootReducer,
+    preloadedState: { preferences: loadPreferences(services.preferences) },
+    middleware: getDefaultMiddleware =>
+      // The development checks walk the whole state on every action, which is too slow for 20,000 products.
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(baseApi.middleware),
+  });
+  return store;
+}

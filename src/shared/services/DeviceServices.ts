@@ -1,0 +1,10 @@
+import type { Network } from './Network';
+import type { PreferenceStorage } from './PreferenceStorage';
+import type { TokenStorage } from './TokenStorage';
+
+/** Everything that an entry point hands to App. */
+export interface DeviceServices {
+  network: Network;
+  preferences: PreferenceStorage;
+  tokenStorage: TokenStorage;
+}

@@ -1,0 +1,123 @@
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import {
+  Avatar,
+  Badge,
+  Button,
+  EmptyState,
+  ListCard,
+  ListRow,
+  Sheet,
+  useTheme,
+} from '../../design-system';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useRunAction } from '../../hooks/useRunAction';
+import type {
+  MemberRole,
+  Order,
+  TeamMember,
+} from '../../shared/api/schema.generated';
+import { useAssignMemberMutation } from '../../shared/redux/ordersApi';
+import { useListTeamMembersQuery } from '../../shared/redux/teamApi';
+import { QueryContent } from './QueryContent';
+
+interface AssignmentSheetProps {
+  order: Pick<Order, 'id' | 'number' | 'pickerId' | 'driverId'>;
+  role: MemberRole;
+  onOpenTeam: () => void;
+  onClose: () => void;
+}
+
+export function AssignmentSheet({
+  order,
+  role,
+  onOpenTeam,
+  onClose,
+}: AssignmentSheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isOffline = useIsOffline();
+  const runAction = useRunAction();
+  const teamQuery = useListTeamMembersQuery();
+  const [assignMember, { isLoading, originalArgs }] = useAssignMemberMutation();
+  const assignedId = role === 'picker' ? order.pickerId : order.driverId;
+
+  async function selectMember({
+    id: memberId,
+    name,
+  }: TeamMember): Promise<void> {
+    const message = t('orders.assignment.done', { name, number: order.number });
+    if (
+      await runAction(
+        () => assignMember({ orderId: order.id, role, memberId }).unwrap(),
+        message,
+      )
+    ) {
+      onClose();
+    }
+  }
+
+  function renderState(member: TeamMember) {
+    if (isLoading && originalArgs?.memberId === member.id) {
+      return (
+        <ActivityIndicator
+          color={colors.link}
+          aria-label={t('common.loading')}
+        />
+      );
+    }
+    return member.id === assignedId ? (
+      <Badge tone="success" label={t('orders.assignment.current')} />
+    ) : undefined;
+  }
+
+  return (
+    <Sheet
+      title={t(`orders.assignment.title.${role}`)}
+      subtitle={t('orders.heading', { number: order.number })}
+      onClose={onClose}
+    >
+      <QueryContent query={teamQuery} skeleton={['rows']}>
+        {({ items }) => {
+          const members = items.filter(
+            member => member.role === role && member.active,
+          );
+          return members.length === 0 ? (
+            <EmptyState
+              icon={Users}
+              title={t(`orders.assignment.emptyTitle.${role}`)}
+              message={t('orders.assignment.emptyMessage')}
+              action={
+                <Button
+                  label={t('orders.assignment.openTeam')}
+                  onPress={onOpenTeam}
+                />
+              }
+            />
+          ) : (
+            <ListCard>
+              {members.map(member => (
+                <ListRow
+                  key={member.id}
+                  leading={<Avatar name={member.name} />}
+                  title={member.name}
+                  subtitle={
+                    member.openOrderCount > 0
+                      ? t('orders.assignment.workload', {
+                          count: member.openOrderCount,
+                        })
+                      : t('orders.assignment.free')
+                  }
+                  trailing={renderState(member)}
+                  isDisabled={isOffline || isLoading}
+                  onPress={() => selectMember(member)}
+                />
+              ))}
+            </ListCard>
+          );
+        }}
+      </QueryContent>
+    </Sheet>
+  );
+}

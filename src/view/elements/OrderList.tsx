@@ -1,0 +1,89 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState, Entrance, Skeleton, SPACING } from '../../design-system';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import type { Order } from '../../shared/api/schema.generated';
+import {
+  useListOrdersInfiniteQuery,
+  type OrderListQuery,
+} from '../../shared/redux/ordersApi';
+import { OrderListItem } from './OrderListItem';
+import { QueryContent } from './QueryContent';
+import { useContentPadding } from './ScrollContent';
+
+// By default the list holds its position, which would leave a new first order above the top edge.
+const SCROLL_ANCHORING = { disabled: true };
+
+export function NoOrders({ tab, search }: OrderListQuery) {
+  const { t } = useTranslation();
+  return search ? (
+    <EmptyState
+      icon={SearchX}
+      title={t('orders.history.noMatchTitle')}
+      message={t('orders.history.noMatchMessage')}
+    />
+  ) : (
+    <EmptyState
+      icon={ReceiptText}
+      title={t('orders.emptyTitle')}
+      message={t(`orders.emptyMessage.${tab}`)}
+    />
+  );
+}
+
+/** One tab of orders, with paging, pull-to-refresh and every state. */
+export function OrderList({
+  tab,
+  search,
+  onOpen,
+}: OrderListQuery & { onOpen: (orderId: string) => void }) {
+  const query = useListOrdersInfiniteQuery(search ? { tab, search } : { tab });
+  const { currentData, hasNextPage, fetchNextPage, isFetchingNextPage } = query;
+  const orders = useMemo(
+    () => currentData?.pages.flatMap(page => page.items),
+    [currentData],
+  );
+  const renderOrder = useCallback<ListRenderItem<Order>>(
+    ({ item }) => {
+      const listItem = <OrderListItem order={item} onOpen={onOpen} />;
+      return (
+        <View style={styles.item}>
+          {tab === 'pending' ? <Entrance>{listItem}</Entrance> : listItem}
+        </View>
+      );
+    },
+    [onOpen, tab],
+  );
+
+  return (
+    <FlashList
+      key={`${tab} ${search}`}
+      data={orders}
+      renderItem={renderOrder}
+      keyExtractor={order => order.id}
+      contentContainerStyle={useContentPadding()}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={() => hasNextPage && fetchNextPage()}
+      onEndReachedThreshold={1}
+      {...usePullToRefresh(query.refetch)}
+      ListFooterComponent={
+        isFetchingNextPage ? <Skeleton shapes={['card']} /> : null
+      }
+      ListEmptyComponent={
+        <QueryContent
+          query={{ ...query, data: orders }}
+          skeleton={['card', 'card', 'card']}
+        >
+          {() => <NoOrders tab={tab} search={search} />}
+        </QueryContent>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ item: { paddingBottom: SPACING.md } });

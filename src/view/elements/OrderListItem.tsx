@@ -1,0 +1,167 @@
+import Bike from 'lucide-react-native/icons/bike';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Column,
+  Icon,
+  RADIUS,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+  useCardStyle,
+  useLayout,
+} from '../../design-system';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useServerTime } from '../../hooks/useServerTime';
+import type { Order } from '../../shared/api/schema.generated';
+import { useAppSelector } from '../../shared/redux/hooks';
+import { selectNewerOrder } from '../../shared/redux/ordersApi';
+import { AcceptCountdown, UrgencyStripe } from './AcceptCountdown';
+import { LateBadge, OrderStatusBadge } from './OrderStatusBadge';
+import { countItems, describeProgress, isInProgress } from './orderText';
+import { PendingOrderActions } from './PendingOrderActions';
+import { Perforation } from './Perforation';
+import { ProductThumbnail } from './ProductThumbnail';
+
+interface OrderListItemProps {
+  order: Order;
+  onOpen: (orderId: string) => void;
+  /** `compact` leaves out the row of products. */
+  size?: 'regular' | 'compact';
+}
+
+const THUMBNAIL_SIZE = 38;
+const DAY_CHANGE_INTERVAL_MS = 60_000;
+
+export const OrderListItem = memo(function OrderListItemView({
+  order: listedOrder,
+  onOpen,
+  size = 'regular',
+}: OrderListItemProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const order = useAppSelector(state => selectNewerOrder(state, listedOrder));
+  const isPending = order.status === 'pending';
+  const total =
+    order.totalMinor === undefined ? undefined : formatMoney(order.totalMinor);
+  const facts = [
+    t(`orders.fulfilment.${order.fulfilment}`),
+    t('orders.itemCount', { count: countItems(order) }),
+    size === 'compact' && total,
+  ];
+
+  return (
+    <View
+      testID={`order-${order.number}`}
+      style={[useCardStyle(), styles.card]}
+    >
+      {isPending && <UrgencyStripe order={order} />}
+      <Touchable onPress={() => onOpen(order.id)} style={styles.summary}>
+        <Row gap="sm">
+          <Column fill>
+            <Text variant="title" numberOfLines={2}>
+              #{order.number} · {order.customerFirstName}
+            </Text>
+            <Row gap="xs">
+              <Icon
+                icon={order.fulfilment === 'delivery' ? Bike : ShoppingBag}
+                size={14}
+                color="textTertiary"
+              />
+              <Text
+                variant="caption"
+                color="textTertiary"
+                style={styles.shrink}
+              >
+                {facts.filter(Boolean).join(' · ')}
+              </Text>
+            </Row>
+          </Column>
+          {isPending ? (
+            <AcceptCountdown order={order} />
+          ) : (
+            <OrderStatusBadge status={order.status} />
+          )}
+        </Row>
+        {size === 'regular' && <ProductRow order={order} total={total} />}
+      </Touchable>
+      <Perforation />
+      <View style={styles.footer}>
+        {isPending ? (
+          <PendingOrderActions key={order.id} order={order} />
+        ) : (
+          <ProgressRow order={order} />
+        )}
+      </View>
+    </View>
+  );
+});
+
+function ProductRow({
+  order,
+  total,
+}: {
+  order: Order;
+  total: string | undefined;
+}) {
+  const shownItems = order.items.slice(0, useLayout().isCompact ? 3 : 4);
+  const hiddenCount = order.items.length - shownItems.length;
+  return (
+    <Row wrap justify="space-between" gap="sm">
+      <Row style={styles.thumbnails}>
+        {shownItems.map((item, index) => (
+          <ProductThumbnail key={index} product={item} size={THUMBNAIL_SIZE} />
+        ))}
+        {hiddenCount > 0 && (
+          <Text variant="caption" color="textTertiary">
+            +{hiddenCount}
+          </Text>
+        )}
+      </Row>
+      {total && <Text variant="title">{total}</Text>}
+    </Row>
+  );
+}
+
+function ProgressRow({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const nowMs = useServerTime(DAY_CHANGE_INTERVAL_MS);
+  const time =
+    isInProgress(order) && order.readyBy
+      ? t('orders.due', { time: formatters.formatMoment(order.readyBy, nowMs) })
+      : formatters.formatMoment(
+          order.events.at(-1)?.at ?? order.placedAt,
+          nowMs,
+        );
+  return (
+    <Row gap="sm">
+      <Column fill>
+        <Text variant="bodyMedium" color="textSecondary" numberOfLines={2}>
+          {describeProgress(order, t, formatters)}
+        </Text>
+      </Column>
+      <LateBadge order={order} />
+      <Text
+        variant="caption"
+        color="textTertiary"
+        align="right"
+        style={styles.time}
+      >
+        {time}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADIUS.listItem, overflow: 'hidden' },
+  summary: { gap: 10, padding: 14, paddingBottom: SPACING.md },
+  footer: { paddingHorizontal: 14, paddingVertical: SPACING.md },
+  thumbnails: { gap: 6 },
+  shrink: { flexShrink: 1 },
+  time: { maxWidth: '45%' },
+});

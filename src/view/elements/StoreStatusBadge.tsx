@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { Badge, type Tone } from '../../design-system';
+import type { Store, StoreStatus } from '../../shared/api/schema.generated';
+
+const STATUS_TONES: Record<StoreStatus, Tone> = {
+  open: 'success',
+  busy: 'warning',
+  paused: 'danger',
+  closed: 'neutral',
+};
+
+export function StoreStatusBadge({
+  store: { status, busyExtraMinutes },
+}: {
+  store: Store;
+}) {
+  const { t } = useTranslation();
+  return (
+    <Badge
+      testID="store-status"
+      dot="static"
+      tone={STATUS_TONES[status]}
+      label={t(`dashboard.status.${status}`, { minutes: busyExtraMinutes })}
+    />
+  );
+}

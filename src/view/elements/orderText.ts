@@ -1,0 +1,60 @@
+import type { TFunction } from 'i18next';
+import type { Order } from '../../shared/api/schema.generated';
+import type { Formatters } from '../../shared/utils/formatters';
+
+export function isInProgress({ status }: Order): boolean {
+  return status === 'accepted' || status === 'preparing' || status === 'packed';
+}
+
+export function countItems(order: Order): number {
+  return order.items.reduce((count, item) => count + item.qty, 0);
+}
+
+export function countResolvedItems(order: Order): number {
+  return order.items.filter(item => item.picked || item.unavailable).length;
+}
+
+/** The system's reasons are translated by code; a person's reason is shown as they wrote it. */
+function describeCancellation(
+  { cancelReasonCode: code, cancelReason }: Order,
+  t: TFunction,
+): string {
+  if (code === 'missed' || code === 'items_unavailable') {
+    return t(`orders.cancelReasons.${code}`);
+  }
+  return code === 'customer_cancelled'
+    ? `${t(`orders.cancelReasons.${code}`)}: ${cancelReason}`
+    : (cancelReason ?? '');
+}
+
+/** Says in a few words what the order is waiting for, or how it ended. */
+export function describeProgress(
+  order: Order,
+  t: TFunction,
+  { formatTime }: Formatters,
+): string {
+  const isDelivery = order.fulfilment === 'delivery';
+  switch (order.status) {
+    case 'pending':
+      return t('orders.progress.pending', { time: formatTime(order.acceptBy) });
+    case 'accepted':
+      return t('orders.progress.needsPicker');
+    case 'preparing':
+      return t('orders.progress.picking', { name: order.pickerName });
+    case 'packed':
+      if (!isDelivery) {
+        return t('orders.progress.readyForPickup');
+      }
+      return order.allowedActions.includes('dispatch')
+        ? t('orders.progress.readyForDriver', { name: order.driverName })
+        : t('orders.progress.waitingForDriver');
+    case 'dispatched':
+      return t('orders.progress.dispatched', { name: order.driverName });
+    case 'completed':
+      return t(
+        isDelivery ? 'orders.progress.delivered' : 'orders.progress.collected',
+      );
+    case 'cancelled':
+      return describeCancellation(order, t);
+  }
+}

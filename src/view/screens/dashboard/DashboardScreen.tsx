@@ -1,0 +1,46 @@
+import { useAccount } from '../../../hooks/useAccount';
+import { useGetDashboardQuery } from '../../../shared/redux/dashboardApi';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { refreshTags } from '../../../shared/redux/refreshTags';
+import { HelpButton } from '../../elements/HelpButton';
+import { QueryContent } from '../../elements/QueryContent';
+import { Screen } from '../../elements/Screen';
+import { ScrollContent } from '../../elements/ScrollContent';
+import { StoreStatusBadge } from '../../elements/StoreStatusBadge';
+import { DaySummary } from './DaySummary';
+import { NewOrders } from './NewOrders';
+
+export function DashboardScreen() {
+  const dispatch = useAppDispatch();
+  const { storeName } = useAccount();
+  const query = useGetDashboardQuery();
+  const store = query.data?.store;
+
+  function refreshDashboard(): unknown {
+    dispatch(refreshTags(['OrderList']));
+    return query.refetch();
+  }
+
+  return (
+    <Screen
+      title={storeName}
+      actions={
+        <>
+          {store && <StoreStatusBadge store={store} />}
+          <HelpButton />
+        </>
+      }
+    >
+      <ScrollContent onRefresh={refreshDashboard}>
+        <QueryContent query={query} skeleton={['summary', 'card', 'card']}>
+          {dashboard => (
+            <>
+              <DaySummary dashboard={dashboard} />
+              <NewOrders />
+            </>
+          )}
+        </QueryContent>
+      </ScrollContent>
+    </Screen>
+  );
+}

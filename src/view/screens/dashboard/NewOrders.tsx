@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, Entrance, SectionHeader } from '../../../design-system';
+import { useOpenOrder } from '../../../hooks/useOpenOrder';
+import { usePendingOrders } from '../../../hooks/usePendingOrders';
+import { NoOrders } from '../../elements/OrderList';
+import { OrderListItem } from '../../elements/OrderListItem';
+import { QueryContent } from '../../elements/QueryContent';
+
+const SHOWN_ORDER_COUNT = 5;
+
+export function NewOrders() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openOrder = useOpenOrder();
+  const openPendingTab = () =>
+    navigation.navigate('Tabs', {
+      screen: 'Orders',
+      params: { tab: 'pending' },
+    });
+  return (
+    <QueryContent query={usePendingOrders()} skeleton={['card']}>
+      {orders =>
+        orders.length === 0 ? (
+          <NoOrders tab="pending" />
+        ) : (
+          <>
+            <SectionHeader
+              variant="title"
+              title={t('dashboard.newOrders')}
+              action={
+                <Button
+                  variant="link"
+                  label={t('dashboard.seeAll')}
+                  onPress={openPendingTab}
+                />
+              }
+            />
+            {orders
+              .slice(-SHOWN_ORDER_COUNT)
+              .reverse()
+              .map(order => (
+                <Entrance key={order.id}>
+                  <OrderListItem
+                    size="compact"
+                    order={order}
+                    onOpen={openOrder}
+                  />
+                </Entrance>
+              ))}
+          </>
+        )
+      }
+    </QueryContent>
+  );
+}

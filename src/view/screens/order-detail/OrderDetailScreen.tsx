@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOrder } from '../../../hooks/useOrder';
+import type { MemberRole } from '../../../shared/api/schema.generated';
+import type { ScreenProps } from '../../../shared/routes';
+import { ActionButton } from '../../elements/ActionButton';
+import { AssignmentSheet } from '../../elements/AssignmentSheet';
+import { CancelOrderSheet } from '../../elements/CancelOrderSheet';
+import { OrderQueryContent } from '../../elements/OrderQueryContent';
+import { Screen } from '../../elements/Screen';
+import { ScrollContent } from '../../elements/ScrollContent';
+import { AssigneesCard } from './AssigneesCard';
+import { DeliveryCard } from './DeliveryCard';
+import { getMainAction, MainAction } from './MainAction';
+import { OrderItemsCard } from './OrderItemsCard';
+import { OrderSummary } from './OrderSummary';
+import { TimelineCard } from './TimelineCard';
+
+export function OrderDetailScreen({ navigation, route }: ScreenProps<'Order'>) {
+  const { t } = useTranslation();
+  const query = useOrder(route.params.orderId);
+  const [openSheet, setOpenSheet] = useState<MemberRole | 'cancel' | null>(
+    null,
+  );
+  const closeSheet = () => setOpenSheet(null);
+  const { data } = query;
+  const mainAction = data && getMainAction(data);
+
+  return (
+    <Screen
+      title={
+        data
+          ? t('orders.heading', { number: data.number })
+          : t('orders.detail.title')
+      }
+      subtitle={
+        data &&
+        `${data.customerFirstName} · ${t(`orders.fulfilment.${data.fulfilment}`)}`
+      }
+      onBack={navigation.goBack}
+      footer={
+        mainAction && (
+          <MainAction
+            order={data}
+            action={mainAction}
+            onAssign={setOpenSheet}
+          />
+        )
+      }
+    >
+      <ScrollContent onRefresh={query.refetch}>
+        <OrderQueryContent query={query} onBack={navigation.goBack}>
+          {order => (
+            <>
+              <OrderSummary order={order} />
+              <OrderItemsCard order={order} />
+              <AssigneesCard order={order} onAssign={setOpenSheet} />
+              <DeliveryCard order={order} />
+              <TimelineCard order={order} />
+              {order.allowedActions.includes('cancel') && (
+                <ActionButton
+                  variant="secondary"
+                  label={t('orders.actions.cancel')}
+                  onPress={() => setOpenSheet('cancel')}
+                />
+              )}
+              {openSheet === 'cancel' && (
+                <CancelOrderSheet order={order} onClose={closeSheet} />
+              )}
+              {openSheet && openSheet !== 'cancel' && (
+                <AssignmentSheet
+                  order={order}
+                  role={openSheet}
+                  onClose={closeSheet}
+                  onOpenTeam={() =>
+                    navigation.popTo('Tabs', { screen: 'Team' })
+                  }
+                />
+              )}
+            </>
+          )}
+        </OrderQueryContent>
+      </ScrollContent>
+    </Screen>
+  );
+}

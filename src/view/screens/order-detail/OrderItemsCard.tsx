@@ -1,0 +1,126 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Badge,
+  Column,
+  IconButton,
+  ListCard,
+  Row,
+  SPACING,
+  Text,
+  useTheme,
+} from '../../../design-system';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { Order, OrderItem } from '../../../shared/api/schema.generated';
+import { ItemOptionsSheet } from '../../elements/ItemOptionsSheet';
+
+export function OrderItemsCard({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
+  const isEditable = order.allowedActions.includes('updateItems');
+  const selectedItem = order.items.find(item => item.id === selectedItemId);
+  return (
+    <>
+      <ListCard>
+        {order.items.map(item => (
+          <OrderItemRow
+            key={item.id}
+            item={item}
+            onOpenOptions={
+              isEditable ? () => setSelectedItemId(item.id) : undefined
+            }
+          />
+        ))}
+        <Row justify="space-between" style={styles.row}>
+          <Text variant="rowTitle">{t('orders.detail.total')}</Text>
+          <Text testID="order-total" variant="title">
+            {formatMoney(order.totalMinor ?? 0)}
+          </Text>
+        </Row>
+      </ListCard>
+      {isEditable && selectedItem && (
+        <ItemOptionsSheet
+          order={order}
+          item={selectedItem}
+          onClose={() => setSelectedItemId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function OrderItemRow({
+  item,
+  onOpenOptions,
+}: {
+  item: OrderItem;
+  onOpenOptions?: () => void;
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatMoney } = useFormatters();
+  const details = [
+    item.note && t('orders.item.note', { note: item.note }),
+    item.picked && onOpenOptions && t('orders.item.picked'),
+    item.productSwitchedOff && t('orders.item.switchedOff'),
+  ].filter(Boolean);
+  return (
+    <Row gap="md" style={styles.row}>
+      <View
+        style={[
+          styles.quantity,
+          { backgroundColor: colors.inset, borderColor: colors.border },
+        ]}
+      >
+        <Text variant="label">{item.qty}×</Text>
+      </View>
+      <Column fill>
+        <Text
+          variant="rowTitle"
+          color={item.unavailable ? 'textTertiary' : 'textPrimary'}
+          style={item.unavailable && styles.removed}
+        >
+          {item.name}
+        </Text>
+        {details.length > 0 && (
+          <Text variant="caption" color="textTertiary">
+            {details.join(' · ')}
+          </Text>
+        )}
+      </Column>
+      {item.unavailable ? (
+        <Badge tone="danger" label={t('orders.item.unavailable')} />
+      ) : (
+        <Text variant="label">{formatMoney(item.lineTotalMinor ?? 0)}</Text>
+      )}
+      {onOpenOptions && (
+        <View style={styles.options}>
+          <IconButton
+            variant="plain"
+            icon={EllipsisVertical}
+            accessibilityLabel={t('orders.item.options', { name: item.name })}
+            onPress={onOpenOptions}
+          />
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 10 },
+  quantity: {
+    minWidth: 38,
+    minHeight: 38,
+    paddingHorizontal: SPACING.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 12,
+    borderWidth: 1,
+  },
+  removed: { textDecorationLine: 'line-through' },
+  options: { marginHorizontal: -SPACING.md, marginVertical: -SPACING.xs },
+});

@@ -1,0 +1,61 @@
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+import { IconButton, SegmentedControl } from '../../../design-system';
+import { useOpenOrder } from '../../../hooks/useOpenOrder';
+import { useGetDashboardQuery } from '../../../shared/redux/dashboardApi';
+import {
+  RETAILER_ORDER_TABS,
+  type TabScreenProps,
+} from '../../../shared/routes';
+import { ConnectionBadge } from '../../elements/ConnectionBadge';
+import { OrderList } from '../../elements/OrderList';
+import { Screen } from '../../elements/Screen';
+
+export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>) {
+  const { t } = useTranslation();
+  const openOrder = useOpenOrder();
+  const counts = useGetDashboardQuery().data?.counts;
+  const tab =
+    RETAILER_ORDER_TABS.find(candidate => candidate === route.params?.tab) ??
+    'pending';
+  const tabCounts: Partial<Record<typeof tab, number>> = counts
+    ? { pending: counts.pending, active: counts.preparing + counts.packed }
+    : {};
+  const options = RETAILER_ORDER_TABS.map(value => ({
+    value,
+    label: [t(`orders.tabs.${value}`), tabCounts[value]]
+      .filter(Boolean)
+      .join(' '),
+  }));
+
+  return (
+    <Screen
+      title={t('orders.title')}
+      subtitle={
+        counts &&
+        (counts.pending > 0
+          ? t('orders.waiting', { count: counts.pending })
+          : t('orders.noneWaiting'))
+      }
+      actions={
+        <>
+          <ConnectionBadge />
+          <IconButton
+            icon={Search}
+            accessibilityLabel={t('orders.history.open')}
+            onPress={() => navigation.navigate('OrderHistory')}
+          />
+        </>
+      }
+      toolbar={
+        <SegmentedControl
+          options={options}
+          value={tab}
+          onChange={value => navigation.setParams({ tab: value })}
+        />
+      }
+    >
+      <OrderList tab={tab} onOpen={openOrder} />
+    </Screen>
+  );
+}
