@@ -31,6 +31,7 @@ func newRootCommand() *cobra.Command {
 	root := &cobra.Command{Use: "pickbay", Short: "The Pickbay server", SilenceUsage: true, SilenceErrors: true}
 	root.AddCommand(newServeCommand(), newMigrateCommand())
 	root.AddCommand(newTicketsCommand(openApp))
+	root.AddCommand(newStoresCommand(openApp), newAccountsCommand(openApp))
 	return root
 }
 

@@ -1,9 +1,6 @@
 package main
 
 import (
-	"context"
-	"io"
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -12,7 +9,6 @@ import (
 	"pickbay/server/api"
 	"pickbay/server/dev/fixture"
 	"pickbay/server/internal/apitest"
-	"pickbay/server/internal/app"
 )
 
 // startWithTicket returns a server that holds ticket 1001, and the client of its author.
@@ -24,22 +20,10 @@ func startWithTicket(t *testing.T) (*apitest.Server, *apitest.Client) {
 	return server, author
 }
 
-func runTicketsCommand(t *testing.T, server *apitest.Server, arguments ...string) (string, error) {
-	command := newTicketsCommand(func(ctx context.Context) (*app.App, error) {
-		return app.New(ctx, server.Config, server.Clock, server.Logger)
-	})
-	var output strings.Builder
-	command.SetOut(&output)
-	command.SetErr(io.Discard)
-	command.SetArgs(arguments)
-	err := command.ExecuteContext(t.Context())
-	return output.String(), err
-}
-
 func TestTicketsListPrintsEachTicketOnOneLine(t *testing.T) {
 	server, _ := startWithTicket(t)
 
-	output, err := runTicketsCommand(t, server, "list")
+	output, err := runCommand(t, server, newTicketsCommand, "list")
 
 	require.NoError(t, err)
 	assert.Regexp(t, `\n1001 +open +2027-01-11T10:00:00Z +maria\S+ +"Green Corner Market" +"Payout" +"Line one\\nLine two"\n$`, output)
@@ -48,7 +32,7 @@ func TestTicketsListPrintsEachTicketOnOneLine(t *testing.T) {
 func TestTicketsCloseShowsTheTicketAsClosedToItsAuthor(t *testing.T) {
 	server, author := startWithTicket(t)
 
-	_, err := runTicketsCommand(t, server, "close", "1001")
+	_, err := runCommand(t, server, newTicketsCommand, "close", "1001")
 
 	require.NoError(t, err)
 	assert.Equal(t, api.SupportTicketStateClosed, apitest.Decode[api.SupportTicketPage](author.Get("/support")).Items[0].State)
@@ -58,9 +42,9 @@ func TestTicketsListIncludesClosedTicketsOnlyWithAll(t *testing.T) {
 	server, _ := startWithTicket(t)
 	require.NoError(t, server.Support.CloseTicket(t.Context(), 1001))
 
-	openOutput, err := runTicketsCommand(t, server, "list")
+	openOutput, err := runCommand(t, server, newTicketsCommand, "list")
 	require.NoError(t, err)
-	allOutput, err := runTicketsCommand(t, server, "list", "--all")
+	allOutput, err := runCommand(t, server, newTicketsCommand, "list", "--all")
 	require.NoError(t, err)
 
 	assert.NotContains(t, openOutput, "Payout")
@@ -70,7 +54,7 @@ func TestTicketsListIncludesClosedTicketsOnlyWithAll(t *testing.T) {
 func TestTicketsCloseRefusesAnUnknownNumber(t *testing.T) {
 	server, _ := startWithTicket(t)
 
-	_, err := runTicketsCommand(t, server, "close", "7")
+	_, err := runCommand(t, server, newTicketsCommand, "close", "7")
 
 	assert.ErrorContains(t, err, "ticket 7 does not exist")
 }

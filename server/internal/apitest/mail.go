@@ -1,10 +1,12 @@
 package apitest
 
 import (
+	"regexp"
 	"time"
 
 	"github.com/stretchr/testify/require"
 
+	"pickbay/server/api"
 	"pickbay/server/dev/standin"
 )
 
@@ -12,6 +14,8 @@ const (
 	mailTimeout      = 20 * time.Second
 	mailPollInterval = 10 * time.Millisecond
 )
+
+var linkTokenPattern = regexp.MustCompile(`#token=(\w+)`)
 
 // WaitForMail waits until the outbox is empty, and returns all mail that address has received, oldest first.
 func (s *Server) WaitForMail(address string) []standin.Mail {
@@ -25,4 +29,19 @@ func (s *Server) WaitForMail(address string) []standin.Mail {
 		}
 	}
 	return messages
+}
+
+// WaitForLinkToken returns the token of the invite or reset link in the latest mail to address.
+func (s *Server) WaitForLinkToken(address string) string {
+	s.t.Helper()
+	messages := s.WaitForMail(address)
+	require.NotEmpty(s.t, messages, "%s has received no mail", address)
+	match := linkTokenPattern.FindStringSubmatch(messages[len(messages)-1].Text)
+	require.NotNil(s.t, match, "the latest mail to %s has no link", address)
+	return match[1]
+}
+
+// RedeemLink sets password through the link of token.
+func (s *Server) RedeemLink(token, password string) Response {
+	return s.NewClient("").Post("/auth/link/redeem", api.AccountLinkRedemption{Token: token, Password: password})
 }
