@@ -2,6 +2,7 @@ package app
 
 import (
 	"pickbay/server/internal/auth"
+	"pickbay/server/internal/catalog"
 	"pickbay/server/internal/dashboard"
 	"pickbay/server/internal/httpapi"
 	"pickbay/server/internal/live"
@@ -22,6 +23,7 @@ func newHandlers(hub *live.Hub, dependencies service.Dependencies) *httpapi.Hand
 		Dependencies: dependencies,
 		Hub:          hub,
 		Auth:         authService,
+		Catalog:      catalog.NewService(dependencies),
 		Dashboard:    dashboard.NewService(dependencies),
 		Orders:       order.NewService(dependencies),
 		Products:     product.NewService(dependencies),

@@ -10,6 +10,7 @@ import (
 	"pickbay/server/api"
 	"pickbay/server/internal/apperror"
 	"pickbay/server/internal/auth"
+	"pickbay/server/internal/catalog"
 	"pickbay/server/internal/dashboard"
 	"pickbay/server/internal/live"
 	"pickbay/server/internal/order"
@@ -30,6 +31,7 @@ type Handlers struct {
 	Hub        *live.Hub
 	PushSender *push.StreamSender
 	Auth       *auth.Service
+	Catalog    *catalog.Service
 	Dashboard  *dashboard.Service
 	Orders     *order.Service
 	Products   *product.Service
