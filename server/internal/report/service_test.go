@@ -163,3 +163,12 @@ func TestNonexistentDateIsRefused(t *testing.T) {
 
 	store.AsRetailer.Get("/reports?from=2027-02-30&to=2027-03-01").RequireError(http.StatusUnprocessableEntity, "invalid_input")
 }
+
+func TestTimezoneThatPostgreSQLReadsAsAFixedOffsetIsRefused(t *testing.T) {
+	t.Parallel()
+	request := api.NewStore{Name: "Corner Shop", Timezone: "CET", Currency: "EUR", RetailerName: "Ada", RetailerEmail: "ada@example.test"}
+
+	response := apitest.StartServer(t).NewMarketplaceClient().Post("/marketplace/stores", request)
+
+	response.RequireFieldError("timezone", "invalid")
+}

@@ -53,6 +53,9 @@ func (s *Service) CreateStore(ctx context.Context, caller database.Caller, reque
 			FeeBasisPoints: request.FeeBasisPoints,
 			CreatedAt:      tx.Now,
 		})
+		if database.ViolatesConstraint(err, "stores_timezone") {
+			return api.Store{}, apperror.NewInvalidField("timezone", "invalid", "timezone %q must be a current IANA name such as Europe/Berlin", request.Timezone)
+		}
 		if err != nil {
 			return api.Store{}, fmt.Errorf("insert store: %w", err)
 		}
