@@ -2030,6 +2030,7 @@ components:
         - hasHours
         - hasProducts
         - hasPicker
+        - hasOrders
       properties:
         hasHours:
           type: boolean
@@ -2037,6 +2038,9 @@ components:
           type: boolean
         hasPicker:
           type: boolean
+        hasOrders:
+          type: boolean
+          description: Whether the store has ever received an order.
     OrderFeedPage:
       type: object
       required:
@@ -3072,6 +3076,7 @@ components:
         - closedToday
         - preparationMinutes
         - estimatedMinutes
+        - localTimes
       properties:
         id:
           type: string
@@ -3118,6 +3123,23 @@ components:
           type: integer
           format: int32
           description: preparationMinutes plus the busy minutes in force.
+        localTimes:
+          $ref: "#/components/schemas/StoreLocalTimes"
+    StoreLocalTimes:
+      type: object
+      description: The store's date, and its instants as YYYY-MM-DDTHH:MM in store time. An instant that is null is absent.
+      required:
+        - today
+      properties:
+        today:
+          type: string
+          format: date
+        statusChangesAt:
+          type: string
+        pausedUntil:
+          type: string
+        busyUntil:
+          type: string
     StorePage:
       type: object
       required:

@@ -32,8 +32,9 @@ components:
         cancelled: { type: integer, format: int64 }
     SetupProgress:
       type: object
-      required: [hasHours, hasProducts, hasPicker]
+      required: [hasHours, hasProducts, hasPicker, hasOrders]
       properties:
         hasHours: { type: boolean }
         hasProducts: { type: boolean }
         hasPicker: { type: boolean }
+        hasOrders: { type: boolean, description: Whether the store has ever received an order. }

@@ -75,7 +75,7 @@ components:
       type: object
       required:
         [id, name, timezone, currency, feeBasisPoints, status, acceptingOrders, statusChangesAt, paused, pausedUntil,
-         busyMode, busyExtraMinutes, busyUntil, closedToday, preparationMinutes, estimatedMinutes]
+         busyMode, busyExtraMinutes, busyUntil, closedToday, preparationMinutes, estimatedMinutes, localTimes]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
@@ -93,6 +93,16 @@ components:
         closedToday: { type: boolean }
         preparationMinutes: { type: integer, format: int32 }
         estimatedMinutes: { type: integer, format: int32, description: preparationMinutes plus the busy minutes in force. }
+        localTimes: { $ref: '#/components/schemas/StoreLocalTimes' }
+    StoreLocalTimes:
+      type: object
+      description: The store's date, and its instants as YYYY-MM-DDTHH:MM in store time. An instant that is null is absent.
+      required: [today]
+      properties:
+        today: { type: string, format: date }
+        statusChangesAt: { type: string }
+        pausedUntil: { type: string }
+        busyUntil: { type: string }
     StorePage:
       type: object
       required: [items, nextCursor]

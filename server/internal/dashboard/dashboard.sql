@@ -7,6 +7,7 @@ SELECT
     (SELECT count(*) FROM orders WHERE orders.store_id = @store_id AND cancelled_at >= @day_start::timestamptz) AS cancelled_count,
     (SELECT coalesce(sum(amount_minor), 0) FROM wallet_transactions
      WHERE wallet_transactions.store_id = @store_id AND created_at >= @day_start::timestamptz AND type <> 'payout')::bigint AS net_minor,
+    EXISTS (SELECT FROM orders WHERE orders.store_id = @store_id) AS has_orders,
     EXISTS (SELECT FROM products WHERE products.store_id = @store_id AND deleted_at IS NULL) AS has_products,
     -- A retailer who picks an order has a member row too, which is not a picker on the team.
     EXISTS (SELECT FROM team_members JOIN accounts ON accounts.id = team_members.account_id

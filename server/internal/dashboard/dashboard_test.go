@@ -80,3 +80,11 @@ func TestRetailersOwnMemberRowIsNotAPicker(t *testing.T) {
 
 	assert.False(t, getDashboard(store).Setup.HasPicker)
 }
+
+func TestFirstOrderIsRecordedInTheSetupProgress(t *testing.T) {
+	_, store := startStore(t, fixture.Options{})
+
+	placeOrders(store, api.OrderStatusCancelled)
+
+	assert.True(t, getDashboard(store).Setup.HasOrders)
+}

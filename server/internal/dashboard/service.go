@@ -55,7 +55,12 @@ func (s *Service) GetDashboard(ctx context.Context, caller database.Caller) (api
 			Cancelled:  figures.CancelledCount,
 		},
 		EarningsTodayMinor: figures.NetMinor,
-		Setup:              api.SetupProgress{HasHours: figures.HasHours, HasProducts: figures.HasProducts, HasPicker: figures.HasPicker},
-		DayEndsAt:          dayEnd,
+		Setup: api.SetupProgress{
+			HasHours:    figures.HasHours,
+			HasProducts: figures.HasProducts,
+			HasPicker:   figures.HasPicker,
+			HasOrders:   figures.HasOrders,
+		},
+		DayEndsAt: dayEnd,
 	}, nil
 }

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime/types"
 
 	"pickbay/server/api"
 	"pickbay/server/internal/apperror"
@@ -124,5 +125,18 @@ func (s Schedule) presentStore(now time.Time) api.Store {
 	if busyMinutes := getBusyMinutes(store, now); busyMinutes > 0 {
 		result.BusyMode, result.BusyExtraMinutes, result.BusyUntil = true, busyMinutes, store.BusyUntil
 	}
+	result.LocalTimes = api.StoreLocalTimes{
+		Today:           types.Date{Time: storetime.GetDate(now, s.location)},
+		StatusChangesAt: s.formatLocalTime(result.StatusChangesAt),
+		PausedUntil:     s.formatLocalTime(result.PausedUntil),
+		BusyUntil:       s.formatLocalTime(result.BusyUntil),
+	}
 	return result
+}
+
+func (s Schedule) formatLocalTime(instant *time.Time) *string {
+	if instant == nil {
+		return nil
+	}
+	return new(instant.In(s.location).Format(localDateTimeLayout))
 }

@@ -193,3 +193,13 @@ func TestPickerCannotChangeSettings(t *testing.T) {
 	assert.Equal(t, http.StatusForbidden, store.AsPicker.Patch("/store", object{"paused": true}).Status)
 	assert.Equal(t, http.StatusForbidden, store.AsPicker.Put("/hours", object{"hours": []object{}}).Status)
 }
+
+func TestLocalTimesAreInStoreTime(t *testing.T) {
+	_, store := startStore(t, "Pacific/Kiritimati")
+
+	localTimes := updateStore(store, object{"paused": true, "pausedForMinutes": 30}).LocalTimes
+
+	assert.Equal(t, "2027-01-12", localTimes.Today.String())
+	assert.Equal(t, new("2027-01-12T00:30"), localTimes.PausedUntil)
+	assert.Equal(t, new("2027-01-12T00:30"), localTimes.StatusChangesAt)
+}
