@@ -34,6 +34,9 @@ func TestDemoData(t *testing.T) {
 	t.Run("has an order in every status", func(t *testing.T) {
 		assert.Equal(t, 7, apitest.QueryValue[int](server, "SELECT count(DISTINCT status) FROM orders"))
 	})
+	t.Run("has a wallet transaction of every type", func(t *testing.T) {
+		assert.Equal(t, 4, apitest.QueryValue[int](server, "SELECT count(DISTINCT type) FROM wallet_transactions"))
+	})
 	t.Run("has no event in the future", func(t *testing.T) {
 		assert.False(t, apitest.QueryValue[time.Time](server, "SELECT max(occurred_at) FROM order_events").After(clock.Now()))
 	})

@@ -56,6 +56,9 @@ func (g *orderGenerator) generateOrders(ctx context.Context, now time.Time) erro
 	recentPlans := planRecentOrders(now)
 	for index, plan := range slices.Concat(g.planHistory(recentPlans[0].placedAt), recentPlans) {
 		picker := []fixture.Person{g.store.Picker, g.store.Picker, g.store.SecondPicker}[index%3]
+		if err := g.payOutOnFriday(ctx, plan.placedAt); err != nil {
+			return fmt.Errorf("pay out before demo order %d: %w", index, err)
+		}
 		if err := g.generateOrder(ctx, plan, picker); err != nil {
 			return fmt.Errorf("generate demo order %d: %w", index, err)
 		}
@@ -119,6 +122,9 @@ func (g *orderGenerator) generateOrder(ctx context.Context, plan orderPlan, pick
 	}
 	for err == nil && order.Status != plan.status {
 		order, err = g.takeNextStep(ctx, order, picker)
+	}
+	if err == nil && order.Status == api.OrderStatusCompleted && g.random.IntN(25) == 0 {
+		return g.refundFirstLine(ctx, order)
 	}
 	return err
 }
