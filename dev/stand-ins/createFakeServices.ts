@@ -1,5 +1,6 @@
 import type { DeviceServices } from '../../src/shared/services/DeviceServices';
 import type { Network } from '../../src/shared/services/Network';
+import { FakeFileShareService } from './FakeFileShareService';
 import {
   createFakePreferenceStorage,
   createFakeTokenStorage,
@@ -13,6 +14,7 @@ export function createFakeServices(
 ): DeviceServices {
   return {
     network,
+    fileShare: new FakeFileShareService(),
     preferences: createFakePreferenceStorage(backend),
     tokenStorage: createFakeTokenStorage(backend),
   };

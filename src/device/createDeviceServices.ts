@@ -1,12 +1,14 @@
 import { createXhrNetwork } from '../shared/api/xhrNetwork';
 import type { DeviceServices } from '../shared/services/DeviceServices';
 import { EncryptedTokenStorage } from './EncryptedTokenStorage';
+import { NativeFileShareService } from './NativeFileShareService';
 import { RealmPreferenceStorage } from './RealmPreferenceStorage';
 
 export function createDeviceServices(apiUrl: string): DeviceServices {
   const preferences = new RealmPreferenceStorage();
   return {
     network: createXhrNetwork(apiUrl),
+    fileShare: new NativeFileShareService(),
     preferences,
     tokenStorage: new EncryptedTokenStorage(preferences),
   };
