@@ -1,6 +1,7 @@
 import type { DeviceServices } from '../../src/shared/services/DeviceServices';
 import type { Network } from '../../src/shared/services/Network';
 import { FakeFileShareService } from './FakeFileShareService';
+import { fakeDateTimePicker } from './FakeDateTimePicker';
 import {
   createFakePreferenceStorage,
   createFakeTokenStorage,
@@ -13,6 +14,7 @@ export function createFakeServices(
   backend: KeyValueBackend,
 ): DeviceServices {
   return {
+    dateTimePicker: fakeDateTimePicker,
     network,
     fileShare: new FakeFileShareService(),
     preferences: createFakePreferenceStorage(backend),

@@ -10,6 +10,7 @@ export * from './components/Divider';
 export * from './components/EmptyState';
 export * from './components/Entrance';
 export * from './components/ErrorText';
+export * from './components/FieldButton';
 export * from './components/GradientFill';
 export * from './components/Icon';
 export * from './components/IconButton';

@@ -25,6 +25,8 @@ import { Text } from './Text';
 interface SheetProps {
   title: string;
   subtitle?: string;
+  /** Leaves vertical drags on the content to a native picker wheel. */
+  hasWheel?: boolean;
   onClose: () => void;
 }
 
@@ -72,6 +74,7 @@ function Handle() {
 export function Sheet({
   title,
   subtitle,
+  hasWheel = false,
   onClose,
   children,
 }: PropsWithChildren<SheetProps>) {
@@ -111,6 +114,7 @@ export function Sheet({
       // The modal also reports the dismissal that follows an unmount, when another sheet may be open already.
       onDismiss={() => isMountedRef.current && onClose()}
       stackBehavior="push"
+      enableContentPanningGesture={!hasWheel}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}

@@ -2,6 +2,7 @@ export const common = {
   appName: 'Pickbay',
   back: 'Back',
   close: 'Close',
+  done: 'Done',
   goBack: 'Go back',
   retry: 'Retry',
   loading: 'Loading',
