@@ -2,6 +2,10 @@ import type { DeviceServices } from '../../src/shared/services/DeviceServices';
 import type { Network } from '../../src/shared/services/Network';
 import { FakeFileShareService } from './FakeFileShareService';
 import { fakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeAlertPlayer } from './FakeAlertPlayer';
+import { createFakeListCache } from './FakeListCache';
+import { FakePowerService } from './FakePowerService';
+import { FakePushService } from './FakePushService';
 import {
   createFakePreferenceStorage,
   createFakeTokenStorage,
@@ -17,6 +21,11 @@ export function createFakeServices(
     dateTimePicker: fakeDateTimePicker,
     network,
     fileShare: new FakeFileShareService(),
+    alertPlayer: new FakeAlertPlayer(),
+    listCache: createFakeListCache(backend),
+    network,
+    power: new FakePowerService(),
+    push: new FakePushService(),
     preferences: createFakePreferenceStorage(backend),
     tokenStorage: createFakeTokenStorage(backend),
   };

@@ -3,6 +3,10 @@ import type { DeviceServices } from '../shared/services/DeviceServices';
 import { EncryptedTokenStorage } from './EncryptedTokenStorage';
 import { NativeFileShareService } from './NativeFileShareService';
 import { nativeDateTimePicker } from './NativeDateTimePicker';
+import { NativeAlertPlayer } from './NativeAlertPlayer';
+import { NativePowerService } from './NativePowerService';
+import { NotifeePushService } from './NotifeePushService';
+import { RealmListCache } from './RealmListCache';
 import { RealmPreferenceStorage } from './RealmPreferenceStorage';
 
 export function createDeviceServices(apiUrl: string): DeviceServices {
@@ -11,6 +15,11 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     dateTimePicker: nativeDateTimePicker,
     network: createXhrNetwork(apiUrl),
     fileShare: new NativeFileShareService(),
+    alertPlayer: new NativeAlertPlayer(),
+    listCache: new RealmListCache(),
+    network: createXhrNetwork(apiUrl),
+    power: new NativePowerService(),
+    push: new NotifeePushService(preferences),
     preferences,
     tokenStorage: new EncryptedTokenStorage(preferences),
   };

@@ -1,10 +1,12 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { ApiClient, ApiRequest } from '../api/ApiClient';
 import { toApiError, type ApiError } from '../api/ApiError';
+import type { AccountCache } from '../services/AccountCache';
 import type { DeviceServices } from '../services/DeviceServices';
 
 /** The extra argument of every thunk and query. */
 export interface ThunkExtra {
+  cache: AccountCache;
   client: ApiClient;
   services: DeviceServices;
 }

@@ -1,11 +1,19 @@
+import { AppState } from 'react-native';
 import { toApiError } from '../api/ApiError';
+import { PushInbox } from '../api/PushInbox';
 import type { StreamEvent } from '../api/schema.generated';
+import { StreamConnection } from '../api/StreamConnection';
+import { watchNetwork } from '../api/watchNetwork';
 import { TAG_TYPES, type Tag } from './baseApi';
-import { clockOffsetMeasured, streamStateChanged } from './connectionSlice';
+import {
+  clockOffsetMeasured,
+  reachabilityChanged,
+  selectIsOffline,
+  streamStateChanged,
+} from './connectionSlice';
+import { ordersApi } from './ordersApi';
 import { refreshTags } from './refreshTags';
 import type { AppThunk } from './store';
-
-const RECONNECT_DELAY_MS = 2000;
 
 function getStaleTags({ type, orderId = '' }: StreamEvent): readonly Tag[] {
   switch (type) {
@@ -20,71 +28,142 @@ function getStaleTags({ type, orderId = '' }: StreamEvent): readonly Tag[] {
       return ['Team', 'Dashboard'];
     case 'wallet_changed':
       return ['Wallet', 'Dashboard'];
-    case 'resync':
-      return TAG_TYPES;
     default:
       return [];
   }
 }
 
-/** Keeps the cache current from the event stream, and returns a function that stops it. */
+/** Without this, one failed request after an `order_placed` event would hide that order until the next event. */
+function retryFailedOrderLists(): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const listQueries = ordersApi.util.selectCachedArgsForQuery(
+      state,
+      'listOrders',
+    );
+    if (
+      listQueries.some(
+        query => ordersApi.endpoints.listOrders.select(query)(state).isError,
+      )
+    ) {
+      dispatch(refreshTags(['OrderList', 'Dashboard']));
+    }
+  };
+}
+
+/** Keeps the cache current and passes push messages on. Returns a function that stops it. */
 export function startLiveUpdates(): AppThunk<() => void> {
-  return (dispatch, getState, { client, services: { network } }) => {
+  return (dispatch, getState, { client, services }) => {
+    const inbox = new PushInbox(client, message =>
+      services.push.deliverMessage(message),
+    );
+    const connection = new StreamConnection(services.network, client.sessions, {
+      onOpen() {
+        dispatch(streamStateChanged(true));
+        dispatch(reachabilityChanged(true));
+        resync();
+      },
+      onEvent: handleEvent,
+      onDown() {
+        dispatch(streamStateChanged(false));
+        mayHaveLostEvents = true;
+      },
+      onPoll: pollServer,
+    });
+    let mayHaveLostEvents = false;
+    let isBacklogDue = false;
     let isStopped = false;
-    let closeStream: (() => void) | undefined;
-    let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+
+    function resync(): void {
+      dispatch(refreshTags(TAG_TYPES));
+      fetchBacklog();
+    }
+
+    function fetchBacklog(): void {
+      isBacklogDue = false;
+      inbox.fetchBacklog().catch(() => {
+        isBacklogDue = true;
+      });
+    }
+
+    function handlePing(serverTime: string): void {
+      dispatch(clockOffsetMeasured(Date.parse(serverTime) - Date.now()));
+      if (selectIsOffline(getState())) {
+        dispatch(reachabilityChanged(true));
+        resync();
+      }
+      if (isBacklogDue) {
+        fetchBacklog();
+      }
+      dispatch(retryFailedOrderLists());
+    }
 
     function handleEvent(event: StreamEvent): void {
       if (event.serverTime) {
-        dispatch(
-          clockOffsetMeasured(Date.parse(event.serverTime) - Date.now()),
-        );
-      }
-      if (getState().connection.isStreamOpen) {
-        dispatch(refreshTags(getStaleTags(event)));
+        handlePing(event.serverTime);
+      } else if (event.push) {
+        inbox.receiveMessage(event.push);
+      } else if (event.type === 'resync') {
+        resync();
       } else {
-        dispatch(streamStateChanged(true));
-        dispatch(refreshTags(TAG_TYPES));
+        dispatch(refreshTags(getStaleTags(event)));
       }
     }
 
-    function scheduleReconnect(rejectedToken?: string): void {
-      dispatch(streamStateChanged(false));
-      if (!isStopped) {
-        reconnectTimer = setTimeout(
-          () => connectStream(rejectedToken),
-          RECONNECT_DELAY_MS,
-        );
-      }
-    }
-
-    async function connectStream(rejectedToken?: string): Promise<void> {
+    /** One small request tells whether the store's revision has changed; the lists are refetched only if so. */
+    async function pollServer(): Promise<void> {
+      const wasOffline = selectIsOffline(getState());
       try {
-        const { sessions } = client;
-        const accessToken = await (rejectedToken
-          ? sessions.replaceAccessToken(rejectedToken)
-          : sessions.getAccessToken());
-        if (!isStopped) {
-          closeStream = network.openEventStream({
-            url: `${network.apiUrl}/orders/stream`,
-            accessToken,
-            onEvent: handleEvent,
-            onClose: status =>
-              scheduleReconnect(status === 401 ? accessToken : undefined),
-          });
+        const hasChanged = await inbox.fetchBacklog();
+        if (isStopped) {
+          return;
+        }
+        dispatch(
+          hasChanged || wasOffline || mayHaveLostEvents
+            ? refreshTags(TAG_TYPES)
+            : retryFailedOrderLists(),
+        );
+        mayHaveLostEvents = false;
+        if (wasOffline) {
+          connection.connect();
         }
       } catch (error) {
-        if (toApiError(error).status !== 401) {
-          scheduleReconnect(rejectedToken);
+        // A network that drops packets produces timeouts, not connection errors.
+        if (
+          toApiError(error).code === 'timeout' &&
+          !isStopped &&
+          !getState().connection.isStreamOpen
+        ) {
+          dispatch(reachabilityChanged(false));
         }
       }
     }
 
-    connectStream();
+    const appStateSubscription = AppState.addEventListener(
+      'change',
+      appState => {
+        if (appState === 'active') {
+          dispatch(refreshTags(TAG_TYPES));
+          connection.connect();
+        }
+      },
+    );
+    const stopWatchingNetwork = watchNetwork(isConnected => {
+      if (isConnected) {
+        connection.connect();
+      } else {
+        dispatch(reachabilityChanged(false));
+        connection.reportFailure();
+      }
+    });
+    connection.connect();
+
     return () => {
       isStopped = true;
-      clearTimeout(reconnectTimer);
-      closeStream?.();
+      appStateSubscription.remove();
+      stopWatchingNetwork();
+      connection.close();
+      inbox.close();
       dispatch(streamStateChanged(false));
     };
   };

@@ -6,9 +6,11 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { ApiClient } from '../api/ApiClient';
+import { AccountCache } from '../services/AccountCache';
 import type { DeviceServices } from '../services/DeviceServices';
 import { baseApi, type ThunkExtra } from './baseApi';
 import { connectionSlice, reachabilityChanged } from './connectionSlice';
+import { createOfflineCacheMiddleware } from './offlineCache';
 import { loadPreferences, preferencesSlice } from './preferencesSlice';
 import { accountChanged, sessionSlice } from './sessionSlice';
 
@@ -30,11 +32,13 @@ export type AppThunk<Result = void> = ThunkAction<
 export type AppStore = ReturnType<typeof createStore>;
 
 export function createStore(services: DeviceServices) {
+  const cache = new AccountCache(services.listCache);
   const client: ApiClient = new ApiClient(services, {
     onAccountChange(account): void {
       // The cache belongs to one account. It is reset before a sign-in too, since late responses may have arrived.
       const isAnotherAccount =
         account?.id !== store.getState().session.account?.id;
+      cache.setAccountId(account?.id ?? null);
       store.dispatch(accountChanged(account));
       if (isAnotherAccount) {
         store.dispatch(baseApi.util.resetApiState());
@@ -46,7 +50,7 @@ export function createStore(services: DeviceServices) {
       }
     },
   });
-  const extraArgument: ThunkExtra = { client, services };
+  const extraArgument: ThunkExtra = { cache, client, services };
   const store = configureStore({
     reducer: rootReducer,
     preloadedState: { preferences: loadPreferences(services.preferences) },
@@ -56,7 +60,7 @@ export function createStore(services: DeviceServices) {
         thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware),
+      }).concat(baseApi.middleware, createOfflineCacheMiddleware(cache)),
   });
   return store;
 }

@@ -1,14 +1,22 @@
 import type { DateTimePickerService } from './DateTimePickerService';
 import type { FileShareService } from './FileShareService';
+import type { AlertPlayer } from './AlertPlayer';
+import type { ListCache } from './ListCache';
 import type { Network } from './Network';
+import type { PowerService } from './PowerService';
 import type { PreferenceStorage } from './PreferenceStorage';
+import type { PushService } from './PushService';
 import type { TokenStorage } from './TokenStorage';
 
 /** Everything that an entry point hands to App. */
 export interface DeviceServices {
   dateTimePicker: DateTimePickerService;
   fileShare: FileShareService;
+  alertPlayer: AlertPlayer;
+  listCache: ListCache;
   network: Network;
+  power: PowerService;
+  push: PushService;
   preferences: PreferenceStorage;
   tokenStorage: TokenStorage;
 }

@@ -1,0 +1,107 @@
+import type { Middleware } from '@reduxjs/toolkit';
+import type { AccountCache } from '../services/AccountCache';
+import { baseApi } from './baseApi';
+import { dashboardApi } from './dashboardApi';
+import { ordersApi } from './ordersApi';
+import type { sessionSlice } from './sessionSlice';
+import type { AppThunk } from './store';
+
+/** The queries that can be read offline. Each must have few distinct arguments, because nothing is evicted. */
+const CACHED_ENDPOINTS = [
+  dashboardApi.endpoints.getDashboard,
+  ordersApi.endpoints.listOrders,
+];
+
+interface CachingState {
+  api: ReturnType<typeof baseApi.reducer>;
+  session: ReturnType<typeof sessionSlice.reducer>;
+}
+
+interface QueryAction {
+  meta: {
+    arg: { endpointName: string; queryCacheKey: string; originalArgs: unknown };
+  };
+}
+
+type UpsertEntries = Parameters<typeof baseApi.util.upsertQueryEntries>[0];
+
+function isSearch(queryArguments: unknown): boolean {
+  return (
+    typeof queryArguments === 'object' &&
+    queryArguments !== null &&
+    'search' in queryArguments
+  );
+}
+
+function isPaged(
+  data: unknown,
+): data is { pages: unknown[]; pageParams: unknown[] } {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+/** Keeps only the first page of a paged list, because each restored page is refetched. */
+function trimPages(data: unknown): unknown {
+  return isPaged(data)
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
+}
+
+/** Stores each result of CACHED_ENDPOINTS, and shows it while a later request that has no data yet is running. */
+export function createOfflineCacheMiddleware(
+  cache: AccountCache,
+): Middleware<object, CachingState> {
+  return store => next => action => {
+    const isStarted = CACHED_ENDPOINTS.some(endpoint =>
+      endpoint.matchPending(action),
+    );
+    const isFulfilled = CACHED_ENDPOINTS.some(endpoint =>
+      endpoint.matchFulfilled(action),
+    );
+    const accountId = store.getState().session.account?.id;
+    if (!(isStarted || isFulfilled) || !accountId) {
+      return next(action);
+    }
+    const { endpointName, queryCacheKey, originalArgs } = (
+      action as QueryAction
+    ).meta.arg;
+    // The data is read from the state, not the action, because the reducer discards a previous account's response.
+    const getData = () => store.getState().api.queries[queryCacheKey]?.data;
+    const previousData = getData();
+    const result = next(action);
+    if (isFulfilled && getData() !== previousData && !isSearch(originalArgs)) {
+      cache.setValue(accountId, queryCacheKey, trimPages(getData()));
+    }
+    const value =
+      isStarted && previousData === undefined
+        ? cache.getValue(accountId, queryCacheKey)
+        : undefined;
+    if (value !== undefined) {
+      const entries = [
+        { endpointName, arg: originalArgs, value },
+      ] as UpsertEntries;
+      store.dispatch(
+        baseApi.util.upsertQueryEntries(entries, { keepRequestState: true }),
+      );
+    }
+    return result;
+  };
+}
+
+/** Returns a value that `writeCachedValue` stored for the account, for data that is not one query's result. */
+export function readCachedValue<Value>(
+  accountId: string,
+  key: string,
+): AppThunk<Value | undefined> {
+  return (_dispatch, _getState, { cache }) =>
+    cache.getValue<Value>(accountId, key);
+}
+
+/** Pass the `accountId` that was signed in when the data was requested. */
+export function writeCachedValue(
+  accountId: string,
+  key: string,
+  value: unknown,
+): AppThunk {
+  return (_dispatch, _getState, { cache }) =>
+    cache.setValue(accountId, key, value);
+}
