@@ -23,7 +23,6 @@ export function createFakeServices(
     fileShare: new FakeFileShareService(),
     alertPlayer: new FakeAlertPlayer(),
     listCache: createFakeListCache(backend),
-    network,
     power: new FakePowerService(),
     push: new FakePushService(),
     preferences: createFakePreferenceStorage(backend),

@@ -17,7 +17,6 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     fileShare: new NativeFileShareService(),
     alertPlayer: new NativeAlertPlayer(),
     listCache: new RealmListCache(),
-    network: createXhrNetwork(apiUrl),
     power: new NativePowerService(),
     push: new NotifeePushService(preferences),
     preferences,
