@@ -2965,10 +2965,13 @@ components:
           maxLength: 1000
         role:
           $ref: "#/components/schemas/AccountRole"
-        deviceToken:
-          type: string
-          maxLength: 2000
-          description: The deviceToken of this device's last sign-in to the account. An invalid one is ignored.
+        deviceTokens:
+          type: array
+          maxItems: 20
+          items:
+            type: string
+            maxLength: 2000
+          description: The deviceToken of each account that has signed in on this device. Invalid ones are ignored.
           x-go-type-skip-optional-pointer: true
     RefreshTokenRequest:
       type: object
@@ -3522,8 +3525,8 @@ components:
     MemberPhone:
       type: string
       description: 6 to 15 digits, in national or international notation. It is stored as it was typed.
-      pattern: ^[ (]*\+?([ ()./-]*[0-9]){6,15}[ )]*$
-      maxLength: 32
+      pattern: \S
+      maxLength: 40
     NewTeamMember:
       type: object
       required:

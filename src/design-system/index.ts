@@ -22,6 +22,7 @@ export * from './components/Pulse';
 export * from './components/ScreenHeader';
 export * from './components/SectionHeader';
 export * from './components/SegmentedControl';
+export * from './components/SelectField';
 export * from './components/Sheet';
 export * from './components/Skeleton';
 export * from './components/Stack';

@@ -1,5 +1,6 @@
 import { OrderDetailScreen } from '../view/screens/order-detail/OrderDetailScreen';
 import { OrderHistoryScreen } from '../view/screens/orders/OrderHistoryScreen';
+import { MemberFormScreen } from '../view/screens/team/MemberFormScreen';
 import { RetailerTabs } from './RetailerTabs';
 import { ACCOUNT_SCREENS, PUBLIC_SCREENS } from './sharedScreens';
 import { Stack, STACK_OPTIONS } from './stack';
@@ -14,6 +15,7 @@ export function RetailerNavigator() {
         getId={({ params }) => params.orderId}
       />
       <Stack.Screen name="OrderHistory" component={OrderHistoryScreen} />
+      <Stack.Screen name="MemberForm" component={MemberFormScreen} />
       {ACCOUNT_SCREENS}
       {PUBLIC_SCREENS}
     </Stack.Navigator>

@@ -5,6 +5,7 @@ import {
 import type { TabParamList } from '../shared/routes';
 import { DashboardScreen } from '../view/screens/dashboard/DashboardScreen';
 import { OrdersScreen } from '../view/screens/orders/OrdersScreen';
+import { TeamScreen } from '../view/screens/team/TeamScreen';
 import { FloatingTabBar } from './FloatingTabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -18,6 +19,7 @@ export function RetailerTabs() {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="Orders" component={OrdersScreen} />
+      <Tab.Screen name="Team" component={TeamScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,3 +1,4 @@
+import { ForgotPasswordScreen } from '../view/screens/password/ForgotPasswordScreen';
 import { SignInScreen } from '../view/screens/sign-in/SignInScreen';
 import { PUBLIC_SCREENS } from './sharedScreens';
 import { Stack, STACK_OPTIONS } from './stack';
@@ -6,6 +7,7 @@ export function SignedOutNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
       {PUBLIC_SCREENS}
     </Stack.Navigator>
   );

@@ -78,10 +78,11 @@ components:
         email: { type: string, minLength: 1, maxLength: 320 }
         password: { type: string, minLength: 1, maxLength: 1000 }
         role: { $ref: '#/components/schemas/AccountRole' }
-        deviceToken:
-          type: string
-          maxLength: 2000
-          description: The deviceToken of this device's last sign-in to the account. An invalid one is ignored.
+        deviceTokens:
+          type: array
+          maxItems: 20
+          items: { type: string, maxLength: 2000 }
+          description: The deviceToken of each account that has signed in on this device. Invalid ones are ignored.
           x-go-type-skip-optional-pointer: true
     RefreshTokenRequest:
       type: object

@@ -108,8 +108,8 @@ components:
     MemberPhone:
       type: string
       description: 6 to 15 digits, in national or international notation. It is stored as it was typed.
-      pattern: '^[ (]*\+?([ ()./-]*[0-9]){6,15}[ )]*$'
-      maxLength: 32
+      pattern: '\S'
+      maxLength: 40
     NewTeamMember:
       type: object
       required: [role, name, phone]

@@ -34,7 +34,7 @@ func TestStoresCreateNamesAnInvalidValue(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	for flag, expectedMessage := range map[string]string{
-		"--name= ":                 "name: ",
+		"--name=":                  "name: ",
 		"--fee-basis-points=10001": "feeBasisPoints: number must be at most 10000",
 		"--timezone=Mars/Olympus":  `timezone "Mars/Olympus" is not an IANA name`,
 		"--retailer-email=ines":    "retailerEmail is not an email address",

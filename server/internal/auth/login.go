@@ -24,7 +24,7 @@ func (s *Service) Login(ctx context.Context, request api.LoginRequest, clientIP 
 		return api.Session{}, fmt.Errorf("read account: %w", err)
 	}
 	guess := attempt{limit: signInLimit, email: email, clientKey: getAddressKey(clientIP)}
-	deviceID, isKnownDevice := s.identifyDevice(request.DeviceToken, account.ID)
+	deviceID, isKnownDevice := s.identifyDevice(request.DeviceTokens, account.ID)
 	if isKnownDevice {
 		guess.clientKey, guess.isTrustedClient = "device:"+deviceID, true
 	}
@@ -49,13 +49,14 @@ func (s *Service) Login(ctx context.Context, request api.LoginRequest, clientIP 
 	return session, err
 }
 
-// identifyDevice returns the ID in deviceToken if it was issued for accountID, and otherwise a new ID.
-func (s *Service) identifyDevice(deviceToken string, accountID uuid.UUID) (deviceID string, isKnown bool) {
-	claims, err := s.parseToken(deviceToken, deviceAudience)
-	if err != nil || claims.Subject != accountID.String() {
-		return uuid.NewString(), false
+// identifyDevice returns the ID in the device token that was issued for accountID, or a new ID if there is none.
+func (s *Service) identifyDevice(deviceTokens []string, accountID uuid.UUID) (deviceID string, isKnown bool) {
+	for _, token := range deviceTokens {
+		if claims, err := s.parseToken(token, deviceAudience); err == nil && claims.Subject == accountID.String() {
+			return claims.ID, true
+		}
 	}
-	return claims.ID, true
+	return uuid.NewString(), false
 }
 
 func (s *Service) startSession(ctx context.Context, account db.Account) (api.Session, error) {

@@ -21,8 +21,8 @@ import (
 )
 
 const (
-	testKind  outbox.Kind = "test"
-	recipient             = "maria@example.test"
+	testKind  = outbox.Kind("test")
+	recipient = "maria@example.test"
 )
 
 func composeGreeting(context.Context, uuid.UUID) (mail.Content, error) {

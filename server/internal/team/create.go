@@ -3,6 +3,7 @@ package team
 import (
 	"context"
 	"fmt"
+	"regexp"
 	"strings"
 
 	"pickbay/server/api"
@@ -18,6 +19,9 @@ const maxMemberCount = 500
 
 var errDriverEmail = apperror.NewInvalidField("email", "driver_has_no_email", "a driver has no account, and so no email")
 
+// phonePattern admits the Unicode spaces, dashes and direction marks of a number that was pasted from Contacts.
+var phonePattern = regexp.MustCompile(`^[\pZ\p{Cf}(]*\+?([\pZ\p{Cf}\p{Pd}()./]*[0-9]){6,15}[\pZ\p{Cf})]*$`)
+
 // CreateMember adds a driver, or a picker with an invited account.
 func (s *Service) CreateMember(ctx context.Context, caller database.Caller, request api.NewTeamMember) (api.TeamMember, error) {
 	hasEmail := request.Email != nil && strings.TrimSpace(*request.Email) != ""
@@ -26,6 +30,9 @@ func (s *Service) CreateMember(ctx context.Context, caller database.Caller, requ
 		return api.TeamMember{}, apperror.NewInvalidField("email", "required", "email is required for a picker")
 	case request.Role == api.MemberRoleDriver && hasEmail:
 		return api.TeamMember{}, errDriverEmail
+	}
+	if err := validatePhone(request.Phone); err != nil {
+		return api.TeamMember{}, err
 	}
 
 	return database.WriteStore(ctx, s.Database, caller, func(tx *database.Tx) (api.TeamMember, error) {
@@ -58,6 +65,13 @@ func (s *Service) CreateMember(ctx context.Context, caller database.Caller, requ
 		tx.Publish(live.Event{Type: api.StreamEventTypeTeamChanged})
 		return loadMember(ctx, tx.AsCaller(), caller.StoreID, member.ID)
 	})
+}
+
+func validatePhone(phone string) error {
+	if !phonePattern.MatchString(phone) {
+		return apperror.NewInvalidField("phone", "invalid_phone", "phone must have 6 to 15 digits and no letters")
+	}
+	return nil
 }
 
 func checkCapacity(ctx context.Context, tx *database.Tx) error {

@@ -72,8 +72,8 @@ func TestInvalidMemberIsRefusedAndNotSaved(t *testing.T) {
 		field, expectedCode string
 	}{
 		{func(member *api.NewTeamMember) { member.Name = " " }, "name", "required"},
-		{func(member *api.NewTeamMember) { member.Phone = "call me" }, "phone", "invalid"},
-		{func(member *api.NewTeamMember) { member.Phone = "12345" }, "phone", "invalid"},
+		{func(member *api.NewTeamMember) { member.Phone = "call me" }, "phone", "invalid_phone"},
+		{func(member *api.NewTeamMember) { member.Phone = "12345" }, "phone", "invalid_phone"},
 		{func(member *api.NewTeamMember) { member.Email = nil }, "email", "required"},
 		{func(member *api.NewTeamMember) { member.Email = new("theo@example") }, "email", "invalid_email"},
 		{func(member *api.NewTeamMember) { member.Email = new("a@example.test\r\nBcc: b@example.test") }, "email", "invalid_email"},
@@ -85,6 +85,13 @@ func TestInvalidMemberIsRefusedAndNotSaved(t *testing.T) {
 		store.AsRetailer.Post("/team", member).RequireFieldError(test.field, test.expectedCode)
 	}
 	assert.Equal(t, []string{"Diego", "Jonas", "Nadia"}, listMemberNames(store))
+}
+
+func TestPhonePastedFromContactsIsAccepted(t *testing.T) {
+	_, store := startServerWithStore(t)
+
+	store.AsRetailer.Patch(getMemberPath(store.Driver.MemberID),
+		api.TeamMemberUpdate{Phone: new("\u202a+1\u00a0(202)\u00a0555\u20110114\u202c")}).RequireSuccess()
 }
 
 func TestRetriedAddSendsOneInvite(t *testing.T) {

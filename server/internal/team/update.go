@@ -17,6 +17,11 @@ import (
 
 // UpdateMember edits, deactivates or reactivates a member. A picker's account follows the change.
 func (s *Service) UpdateMember(ctx context.Context, caller database.Caller, memberID uuid.UUID, update api.TeamMemberUpdate) (api.TeamMember, error) {
+	if update.Phone != nil {
+		if err := validatePhone(*update.Phone); err != nil {
+			return api.TeamMember{}, err
+		}
+	}
 	return database.WriteStore(ctx, s.Database, caller, func(tx *database.Tx) (api.TeamMember, error) {
 		member, err := loadMember(ctx, tx.AsCaller(), caller.StoreID, memberID)
 		if err != nil {

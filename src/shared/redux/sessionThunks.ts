@@ -1,3 +1,4 @@
+import { listDeviceTokens, saveDeviceToken } from '../api/deviceTokens';
 import type { LoginRequest } from '../api/schema.generated';
 import type { AppThunk } from './store';
 
@@ -6,8 +7,10 @@ export function restoreSession(): AppThunk<Promise<void>> {
 }
 
 export function signIn(request: LoginRequest): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, { client }) => {
-    await client.sessions.signIn(request);
+  return async (_dispatch, _getState, { client, services }) => {
+    const deviceTokens = listDeviceTokens(services.preferences);
+    const session = await client.sessions.signIn({ ...request, deviceTokens });
+    saveDeviceToken(services.preferences, session);
   };
 }
 

@@ -14,6 +14,8 @@ export const signIn = {
   partnersOnly: 'For registered partners',
   terms: 'Terms',
   privacy: 'Privacy',
+  rateLimited:
+    'Too many failed attempts. Try again in {{retryAfterMinutes}} min, or reset your password to sign in now.',
   // Keyed by the role that was selected.
   wrongRole: {
     retailer: 'This login is for pickers',

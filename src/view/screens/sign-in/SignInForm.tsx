@@ -1,5 +1,4 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Mail from 'lucide-react-native/icons/mail';
 import Store from 'lucide-react-native/icons/store';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +15,8 @@ import type { LoginRequest } from '../../../shared/api/schema.generated';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { signIn } from '../../../shared/redux/sessionThunks';
 import { showFormErrors } from '../../../shared/utils/formErrors';
+import { EmailField } from '../../elements/EmailField';
 import { FormErrorBanner } from '../../elements/FormErrorBanner';
-import { FormTextField } from '../../elements/FormTextField';
 import { PasswordField } from '../../elements/PasswordField';
 
 export function SignInForm({
@@ -40,9 +39,14 @@ export function SignInForm({
     try {
       await dispatch(signIn(request));
     } catch (error) {
-      if (toApiError(error).code === 'wrong_role') {
+      const { code, params } = toApiError(error);
+      if (code === 'wrong_role') {
         form.setError('root', {
           message: t(`signIn.wrongRole.${request.role}`),
+        });
+      } else if (code === 'too_many_attempts') {
+        form.setError('root', {
+          message: t('signIn.rateLimited', { replace: params }),
         });
       } else {
         showFormErrors(form, error);
@@ -66,17 +70,10 @@ export function SignInForm({
           />
         )}
       />
-      <FormTextField
+      <EmailField
         control={control}
         name="email"
-        rules={{ required: t('signIn.emailRequired') }}
-        label={t('signIn.email')}
-        placeholder={t('signIn.emailPlaceholder')}
-        icon={Mail}
-        inputMode="email"
         autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
