@@ -4,7 +4,9 @@ import (
 	"errors"
 	"fmt"
 	"net"
+	"net/http"
 	"os"
+	"time"
 
 	"github.com/spf13/cobra"
 
@@ -27,6 +29,14 @@ func newServeCommand() *cobra.Command {
 			if err != nil {
 				return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
 			}
+			metricsListener, err := new(net.ListenConfig).Listen(ctx, "tcp", instance.Config.MetricsAddress)
+			if err != nil {
+				return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
+			}
+			metricsServer := &http.Server{Handler: instance.Metrics.NewHandler(), ReadHeaderTimeout: 10 * time.Second}
+			defer metricsServer.Close()
+			go func() { _ = metricsServer.Serve(metricsListener) }()
+
 			instance.Logger.Info("listening", "address", listener.Addr().String())
 			return instance.Serve(ctx, listener)
 		},

@@ -19,6 +19,7 @@ import (
 	"pickbay/server/internal/httpapi"
 	"pickbay/server/internal/live"
 	"pickbay/server/internal/mail"
+	"pickbay/server/internal/metrics"
 	"pickbay/server/internal/objectstore"
 	"pickbay/server/internal/outbox"
 	"pickbay/server/internal/push"
@@ -69,6 +70,8 @@ func New(ctx context.Context, settings config.Config, clock clockwork.Clock, log
 		Objects:  bucket,
 	})
 	handlers.PushSender = pushSender
+	handlers.Metrics = metrics.New(postgres.GetPoolStats)
+	handlers.Tasks.RegisterPeriodicJob("delete expired idempotency keys", database.IdempotencyCleanupInterval, postgres.DeleteExpiredIdempotencyKeys)
 	handlers.Tasks.RegisterPeriodicJob("delete expired push messages", push.CleanupInterval, func(ctx context.Context) error {
 		return pushSender.DeleteExpiredMessages(ctx, clock.Now())
 	})

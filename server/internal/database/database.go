@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -36,6 +37,8 @@ func Open(ctx context.Context, url string, maxConnections int32, clock clockwork
 	}
 	config.MaxConns = maxConnections
 	config.AfterConnect = registerTypes
+	// An instance that vanishes in mid-transaction must not keep its store locked.
+	config.ConnConfig.RuntimeParams["idle_in_transaction_session_timeout"] = "30s"
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
@@ -56,6 +59,11 @@ func (d *Database) Close() {
 // Ping checks that PostgreSQL answers.
 func (d *Database) Ping(ctx context.Context) error {
 	return d.pool.Ping(ctx)
+}
+
+// GetPoolStats returns the connection pool's counters.
+func (d *Database) GetPoolStats() *pgxpool.Stat {
+	return d.pool.Stat()
 }
 
 // As returns queries that each run in a transaction of their own, under the caller's role.
@@ -79,6 +87,16 @@ func NewID() uuid.UUID {
 // IsNoRows reports whether a query that expects one row found none.
 func IsNoRows(err error) bool {
 	return errors.Is(err, pgx.ErrNoRows)
+}
+
+// IsUnavailable reports whether err means that PostgreSQL is unreachable or shutting down.
+func IsUnavailable(err error) bool {
+	const operatorInterventionClass = "57P"
+	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok && strings.HasPrefix(pgError.Code, operatorInterventionClass) {
+		return true
+	}
+	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
+	return isConnectError
 }
 
 // ViolatesConstraint reports whether err is a violation of the named constraint or unique index.

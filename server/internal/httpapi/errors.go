@@ -1,16 +1,22 @@
 package httpapi
 
 import (
+	"encoding/json"
 	"errors"
 	"fmt"
 	"net/http"
+	"regexp"
 	"runtime/debug"
 
 	"github.com/gin-gonic/gin"
 
 	"pickbay/server/api"
 	"pickbay/server/internal/apperror"
+	"pickbay/server/internal/database"
 )
+
+// The generated handlers name a parameter that they cannot bind only in their error's text.
+var parameterErrorPattern = regexp.MustCompile(`^Invalid format for parameter ([\w-]+):`)
 
 var statusByKind = map[apperror.Kind]int{
 	apperror.KindUnauthenticated: http.StatusUnauthorized,
@@ -31,6 +37,8 @@ func respondWithError(c *gin.Context, err error) {
 		status = statusByKind[appError.Kind]
 		body.Code, body.Message, body.Params = appError.Code, appError.Message, appError.Params
 		body.FieldErrors = append(body.FieldErrors, appError.FieldErrors...)
+	} else if database.IsUnavailable(err) {
+		status, body.Code = http.StatusServiceUnavailable, "unavailable"
 	}
 	if status >= http.StatusInternalServerError {
 		_ = c.Error(err)
@@ -42,8 +50,14 @@ func respondWithError(c *gin.Context, err error) {
 	c.AbortWithStatusJSON(status, body)
 }
 
-func respondToUndecodableRequest(c *gin.Context, _ error) {
-	respondWithError(c, apperror.NewInvalidField("request", "invalid", "a parameter or the body is malformed"))
+func respondToUndecodableRequest(c *gin.Context, err error) {
+	field := "body"
+	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok && typeError.Field != "" {
+		field = typeError.Field
+	} else if match := parameterErrorPattern.FindStringSubmatch(err.Error()); match != nil {
+		field = match[1]
+	}
+	respondWithError(c, apperror.NewInvalidField(field, "invalid", "%s is malformed", field))
 }
 
 func respondToPanic(c *gin.Context, recovered any) {

@@ -13,6 +13,7 @@ import (
 	"pickbay/server/internal/catalog"
 	"pickbay/server/internal/dashboard"
 	"pickbay/server/internal/live"
+	"pickbay/server/internal/metrics"
 	"pickbay/server/internal/order"
 	"pickbay/server/internal/orderfeed"
 	"pickbay/server/internal/product"
@@ -28,6 +29,7 @@ import (
 // Handlers implements the contract's operations on the domain services.
 type Handlers struct {
 	service.Dependencies
+	Metrics    *metrics.Metrics
 	Hub        *live.Hub
 	PushSender *push.StreamSender
 	Auth       *auth.Service
@@ -58,7 +60,7 @@ func NewRouter(handlers *Handlers) (http.Handler, error) {
 	if err := engine.SetTrustedProxies(handlers.Config.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	engine.Use(handlers.logRequest, gin.CustomRecoveryWithWriter(nil, respondToPanic))
+	engine.Use(handlers.observeRequest, gin.CustomRecoveryWithWriter(nil, respondToPanic))
 	engine.NoRoute(func(c *gin.Context) { respondWithError(c, apperror.NewNotFound("route", c.Request.URL.Path)) })
 	registerAccountPages(engine)
 

@@ -13,7 +13,10 @@ import (
 	"pickbay/server/internal/database"
 )
 
-const maxJSONBodyBytes = 1 << 20
+const (
+	maxJSONBodyBytes   = 1 << 20
+	maxFieldErrorCount = 100
+)
 
 var validationOptions = &openapi3filter.Options{
 	MultiError:          true,
@@ -49,8 +52,9 @@ func validateRequest(c *gin.Context) {
 		}
 		errs = append(errs, openapi3filter.ValidateRequestBody(c, input, definition.Value))
 	}
-	if fieldErrors := collectFieldErrors("body", errs...); len(fieldErrors) > 0 {
-		respondWithError(c, apperror.NewInvalid(fieldErrors...))
+	fieldErrors := append(collectFieldErrors("body", errs...), findUnstorableText(input.GetQueryParams(), body)...)
+	if len(fieldErrors) > 0 {
+		respondWithError(c, apperror.NewInvalid(fieldErrors[:min(len(fieldErrors), maxFieldErrorCount)]...))
 		return
 	}
 	attachIdempotency(c, body)

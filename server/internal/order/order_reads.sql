@@ -32,9 +32,9 @@ SELECT * FROM orders WHERE store_id = $1 AND number = $2;
 
 -- name: FindOrdersByCustomerName :many
 SELECT * FROM orders
-WHERE store_id = @store_id AND number < @cursor_number
-    AND starts_with(lower(customer_first_name), lower(@name_prefix::text))
-ORDER BY number DESC LIMIT @row_limit;
+WHERE store_id = @store_id
+    AND number = ANY((SELECT find_order_numbers(sqlc.arg(name_prefix)::text, sqlc.arg(cursor_number)::bigint, sqlc.arg(row_limit)::integer))::bigint[])
+ORDER BY number DESC;
 
 -- name: GetOrder :one
 SELECT * FROM orders WHERE id = $1;
