@@ -6,6 +6,7 @@ import { FakeAlertPlayer } from './FakeAlertPlayer';
 import { createFakeListCache } from './FakeListCache';
 import { FakePowerService } from './FakePowerService';
 import { FakePushService } from './FakePushService';
+import { fakeImagePicker } from './fakeImagePicker';
 import {
   createFakePreferenceStorage,
   createFakeTokenStorage,
@@ -19,6 +20,7 @@ export function createFakeServices(
 ): DeviceServices {
   return {
     dateTimePicker: fakeDateTimePicker,
+    imagePicker: fakeImagePicker,
     network,
     fileShare: new FakeFileShareService(),
     alertPlayer: new FakeAlertPlayer(),

@@ -7,12 +7,14 @@ import { NativeAlertPlayer } from './NativeAlertPlayer';
 import { NativePowerService } from './NativePowerService';
 import { NotifeePushService } from './NotifeePushService';
 import { RealmListCache } from './RealmListCache';
+import { nativeImagePicker } from './nativeImagePicker';
 import { RealmPreferenceStorage } from './RealmPreferenceStorage';
 
 export function createDeviceServices(apiUrl: string): DeviceServices {
   const preferences = new RealmPreferenceStorage();
   return {
     dateTimePicker: nativeDateTimePicker,
+    imagePicker: nativeImagePicker,
     network: createXhrNetwork(apiUrl),
     fileShare: new NativeFileShareService(),
     alertPlayer: new NativeAlertPlayer(),

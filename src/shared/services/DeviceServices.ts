@@ -2,6 +2,7 @@ import type { DateTimePickerService } from './DateTimePickerService';
 import type { FileShareService } from './FileShareService';
 import type { AlertPlayer } from './AlertPlayer';
 import type { ListCache } from './ListCache';
+import type { ImagePicker } from './ImagePicker';
 import type { Network } from './Network';
 import type { PowerService } from './PowerService';
 import type { PreferenceStorage } from './PreferenceStorage';
@@ -14,6 +15,7 @@ export interface DeviceServices {
   fileShare: FileShareService;
   alertPlayer: AlertPlayer;
   listCache: ListCache;
+  imagePicker: ImagePicker;
   network: Network;
   power: PowerService;
   push: PushService;
