@@ -1,31 +1,27 @@
 export const alerts = {
   title: 'Order alerts',
-  subtitle: 'On this device',
   channels: { orders: 'Orders', connection: 'Connection status' },
   backgroundService: {
     live: 'Listening for orders',
-    reconnecting: 'Reconnecting…',
     offline: 'Offline: orders can’t reach this device',
   },
   permissionBanner: 'New orders will only appear while the app is open.',
   batteryBanner: 'Battery saving can delay new orders.',
   turnOn: 'Turn on',
+  foregroundBanner: 'Keep Pickbay on screen to hear new orders.',
   fix: 'Fix',
+  why: 'Why?',
+  view: 'View',
   dismiss: 'Dismiss',
-  pending: {
-    region: 'New order alert',
-    heading_one: 'New order',
-    heading_other: '{{count}} new orders',
-    open: 'Open order {{number}}',
-  },
+  pending: { heading_one: 'New order', heading_other: '{{count}} new orders', accept: 'Accept order {{number}}' },
   messages: {
     new_order: {
       title: 'New order #{{number}}',
       body: 'Accept it within 5 minutes.',
     },
     order_auto_accepted: {
-      title: 'New order #{{number}}',
-      body: 'It was accepted automatically.',
+      title: 'New order #{{number}}, accepted for you',
+      body: 'Open it to see what to prepare.',
     },
     customer_cancelled: {
       title: 'Order #{{number}} was cancelled',
@@ -62,24 +58,13 @@ export const alerts = {
     failed: 'The sound couldn’t be played. Restart the app and try again.',
   },
   device: 'This device',
-  notifications: {
-    title: 'Notifications',
-    granted: 'Allowed for Pickbay',
-    denied: 'Turned off in your device’s settings',
-    on: 'On',
-  },
+  notifications: { granted: { title: 'Notifications are on', hint: 'Change this in your device’s settings.' }, denied: { title: 'Notifications are off', hint: 'Turn them on in your device’s settings.' } },
   keepAwake: {
     title: 'Keep the screen on',
     retailer: 'While the store is open. Keep the device plugged in.',
     picker: 'While Pickbay is open. This uses more battery.',
   },
-  battery: {
-    title: 'Battery saving',
-    optimized: 'Find Pickbay in the list and choose “Don’t optimise”.',
-    exempt: 'Pickbay can stay connected with the screen off',
-    open: 'Open',
-    off: 'Off',
-  },
+  battery: { optimized: { title: 'Battery saving is on', hint: 'Open the list, choose All apps, then Pickbay, then “Don’t optimise”.' }, exempt: { title: 'Battery saving is off', hint: 'Pickbay stays connected with the screen off.' } },
   background: {
     supported: {
       title: 'With the screen off',

@@ -1,0 +1,63 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useBackgroundService, useNotificationPermission, usePushRegistration } from '../../../hooks/alerts/useAlertSetup';
+import { useKeepAwake } from '../../../hooks/alerts/useKeepAwake';
+import { usePendingOrderAlert } from '../../../hooks/alerts/usePendingOrderAlert';
+import { usePushMessages } from '../../../hooks/alerts/usePushMessages';
+import { useAccount } from '../../../hooks/useAccount';
+import { useCurrentRoute, type CurrentRoute } from '../../../hooks/useCurrentRoute';
+import type { Order } from '../../../shared/api/schema.generated';
+import { useGetDashboardQuery } from '../../../shared/redux/dashboardApi';
+import { ordersApi } from '../../../shared/redux/ordersApi';
+import { AlertFrame } from './AlertFrame';
+import { NoticeBanner } from './NoticeBanner';
+import { PendingOrderBanner } from './PendingOrderBanner';
+
+// These subscriptions keep every open order current and cached, whichever screen is showing.
+const { useInfiniteQuerySubscription: useOrderListSubscription } = ordersApi.endpoints.listOrders;
+
+/** Reports whether the screen of `route` shows the countdown and Accept of `order` itself. */
+function isShownOnRoute(order: Order, route: CurrentRoute): boolean {
+  const { tab = 'pending', orderId } = route.params ?? {};
+  return route.name === 'Dashboard' || (route.name === 'Orders' && tab === 'pending') || (route.name === 'Order' && orderId === order.id);
+}
+
+/** Wraps a retailer's navigator in the ringing, banners and notifications that work on every screen. */
+export function RetailerAlerts({ children }: PropsWithChildren) {
+  const pendingOrders = usePendingOrderAlert();
+  const route = useCurrentRoute();
+  const storeStatus = useGetDashboardQuery().data?.store.status;
+  useOrderListSubscription({ tab: 'active' });
+  // A paused store can resume by itself, so only a closed one lets the screen lock.
+  useKeepAwake(storeStatus !== 'closed' || pendingOrders.length > 0);
+
+  const bannerOrders = pendingOrders.filter(order => route && !isShownOnRoute(order, route));
+  const [order] = bannerOrders;
+  return (
+    <AccountAlerts orderBanner={order && <PendingOrderBanner key={order.id} order={order} pendingCount={bannerOrders.length} />}>
+      {children}
+    </AccountAlerts>
+  );
+}
+
+/** Wraps a picker's navigator in the banners and notifications that work on every screen. */
+export function PickerAlerts({ children }: PropsWithChildren) {
+  useOrderListSubscription({ tab: 'preparing' });
+  useOrderListSubscription({ tab: 'packed' });
+  useKeepAwake(true);
+  return <AccountAlerts>{children}</AccountAlerts>;
+}
+
+function AccountAlerts({ orderBanner, children }: PropsWithChildren<{ orderBanner?: ReactNode }>) {
+  const { notice, openMessage, dismissMessage } = usePushMessages();
+  useNotificationPermission();
+  usePushRegistration();
+  useBackgroundService(useAccount().storeName);
+
+  const banner = (orderBanner || notice) && (
+    <>
+      {orderBanner}
+      {notice && <NoticeBanner key={notice.id} message={notice} onOpen={openMessage} onDismiss={dismissMessage} />}
+    </>
+  );
+  return <AlertFrame banner={banner}>{children}</AlertFrame>;
+}
