@@ -1,6 +1,7 @@
 import { OrderDetailScreen } from '../view/screens/order-detail/OrderDetailScreen';
 import { OrderHistoryScreen } from '../view/screens/orders/OrderHistoryScreen';
 import { MemberFormScreen } from '../view/screens/team/MemberFormScreen';
+import { TransactionsScreen } from '../view/screens/wallet/TransactionsScreen';
 import { RetailerTabs } from './RetailerTabs';
 import { ACCOUNT_SCREENS, PUBLIC_SCREENS } from './sharedScreens';
 import { Stack, STACK_OPTIONS } from './stack';
@@ -16,6 +17,7 @@ export function RetailerNavigator() {
       />
       <Stack.Screen name="OrderHistory" component={OrderHistoryScreen} />
       <Stack.Screen name="MemberForm" component={MemberFormScreen} />
+      <Stack.Screen name="Transactions" component={TransactionsScreen} />
       {ACCOUNT_SCREENS}
       {PUBLIC_SCREENS}
     </Stack.Navigator>

@@ -6,6 +6,7 @@ import type { TabParamList } from '../shared/routes';
 import { DashboardScreen } from '../view/screens/dashboard/DashboardScreen';
 import { OrdersScreen } from '../view/screens/orders/OrdersScreen';
 import { TeamScreen } from '../view/screens/team/TeamScreen';
+import { WalletScreen } from '../view/screens/wallet/WalletScreen';
 import { FloatingTabBar } from './FloatingTabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -20,6 +21,7 @@ export function RetailerTabs() {
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="Orders" component={OrdersScreen} />
       <Tab.Screen name="Team" component={TeamScreen} />
+      <Tab.Screen name="Wallet" component={WalletScreen} />
     </Tab.Navigator>
   );
 }

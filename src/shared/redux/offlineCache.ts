@@ -5,11 +5,15 @@ import { dashboardApi } from './dashboardApi';
 import { ordersApi } from './ordersApi';
 import type { sessionSlice } from './sessionSlice';
 import type { AppThunk } from './store';
+import { walletApi } from './walletApi';
 
 /** The queries that can be read offline. Each must have few distinct arguments, because nothing is evicted. */
 const CACHED_ENDPOINTS = [
   dashboardApi.endpoints.getDashboard,
   ordersApi.endpoints.listOrders,
+  walletApi.endpoints.getWallet,
+  walletApi.endpoints.listRecentTransactions,
+  walletApi.endpoints.listTransactions,
 ];
 
 interface CachingState {

@@ -1,3 +1,120 @@
-export const wallet = {};
+export const wallet = {
+  title: 'Wallet',
+  subtitle: 'Times in store time',
+  balance: 'Balance',
+  lastPayout: 'Last payout {{amount}} on {{date}}',
+  noPayout: 'No payouts yet',
+  negativeBalance:
+    'Refunds took your balance below zero. New orders will cover it.',
+  dateRange: '{{from}} – {{to}}',
+  presets: {
+    today: 'Today',
+    week: '7 days',
+    month: '30 days',
+    custom: 'Custom',
+  },
+  customRange: {
+    title: 'Choose dates',
+    subtitle: 'Up to 2 years, in store time',
+    from: 'First day',
+    to: 'Last day',
+    apply: 'Show report',
+  },
+  figures: {
+    net: 'Net earnings',
+    orders: 'Orders',
+    gross: 'Gross sales',
+    fees: 'Fees',
+    refunds: 'Refunds',
+    cancellationRate: 'Cancelled',
+    previous: 'was {{value}}',
+    comparison: '{{range}}, compared with {{previousRange}}',
+    description: '{{label}}: {{value}}',
+    descriptionWithPrevious: '{{label}}: {{value}}, previously {{previous}}',
+  },
+  chart: {
+    summary: {
+      day: 'Bar chart of net earnings per day, {{range}}. Highest: {{highest}}. Lowest: {{lowest}}.',
+      week: 'Bar chart of net earnings per week, {{range}}. Highest: {{highest}}. Lowest: {{lowest}}.',
+      month:
+        'Bar chart of net earnings per month, {{range}}. Highest: {{highest}}. Lowest: {{lowest}}.',
+    },
+    bar: '{{period}}, {{amount}}',
+    badge: '{{period}} · {{amount}}',
+    unit: { week: 'One bar per week', month: 'One bar per month' },
+    previousBar: 'Earlier',
+    nextBar: 'Later',
+  },
+  transactions: {
+    title: 'Transactions',
+    recent: 'Latest transactions',
+    seeAll: 'See all',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    order: 'Order #{{number}}',
+    payout: 'Payout to you',
+    types: {
+      earning: 'Earning',
+      fee: 'Fee',
+      refund: 'Refund',
+      payout: 'Payout',
+    },
+    filters: {
+      all: 'All',
+      earning: 'Earnings',
+      fee: 'Fees',
+      refund: 'Refunds',
+      payout: 'Payouts',
+    },
+    emptyTitle: {
+      all: 'No transactions yet',
+      earning: 'No earnings yet',
+      fee: 'No fees yet',
+      refund: 'No refunds',
+      payout: 'No payouts yet',
+    },
+    emptyMessage: {
+      all: 'Complete an order and its earning will appear here.',
+      earning: 'Complete an order and its earning will appear here.',
+      fee: 'The marketplace’s fee appears with each completed order.',
+      refund: 'Money returned to a customer will appear here.',
+      payout: 'Money the marketplace sends you will appear here.',
+    },
+    openOrders: 'Go to orders',
+    showAll: 'Show all transactions',
+  },
+  insights: {
+    title: 'What to fix next',
+    missed_one: '{{count}} missed order',
+    missed_other: '{{count}} missed orders',
+    missedAdvice:
+      'Not accepted within 5 minutes. Check your alerts, or pause orders when you’re away.',
+    noMissed: 'No missed orders',
+    noMissedDetail: 'No order ran out of time.',
+    acceptTime: 'Average time to accept',
+    packTime: 'Average time to pack',
+    noDuration: '–',
+    seconds: '{{seconds}} s',
+    minutesAndSeconds: '{{minutes}} min {{seconds}} s',
+    hoursAndMinutes: '{{hours}} h {{minutes}} min',
+    cancellations: 'Cancellations by reason',
+    unavailable: 'Most often unavailable',
+    unavailableCount_one: 'Missing or short {{count}} time',
+    unavailableCount_other: 'Missing or short {{count}} times',
+    topProducts: 'Top products',
+    soldCount_one: '{{quantity}} sold',
+    soldCount_other: '{{quantity}} sold',
+  },
+  statement: {
+    open: 'Share statement',
+    title: 'Statement',
+    description:
+      'A CSV file for your spreadsheet or accountant, with the opening balance, every transaction on these dates and the closing balance.',
+    share: 'Share CSV file',
+  },
+};
 
-export const walletErrors = {};
+export const walletErrors = {
+  range_reversed: 'The last day can’t be before the first day.',
+  range_too_long: 'Choose 2 years or less.',
+};
