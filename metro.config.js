@@ -1,11 +1,27 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// Metro's watcher crashes when a directory vanishes under it, as those of a running test do.
+const UNWATCHED_DIRECTORIES = [
+  '.dev',
+  'build',
+  'screenshots',
+  'server',
+  'test-results',
+];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function createDirectoryPattern(name) {
+  const escapedPath = path.join(__dirname, name).replace(/[^\w]/g, '\\$&');
+  return new RegExp(`^${escapedPath}([/\\\\]|$)`);
+}
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    blockList: [
+      defaultConfig.resolver.blockList,
+      UNWATCHED_DIRECTORIES.map(createDirectoryPattern),
+    ].flat(),
+  },
+});
