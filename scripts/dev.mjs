@@ -115,7 +115,7 @@ function printSummary() {
   console.log(`
 Pickbay is running. Ctrl-C stops it.
 
-  Preview  http://localhost:${PREVIEW_PORT}/workbench/
+  Preview  http://localhost:${PREVIEW_PORT}/
   API      ${API_URL}
   Metro    http://localhost:${METRO_PORT} (for "npm run android" and "npm run ios")
 

@@ -1,3 +1,12 @@
 import { mountApp } from './mountApp';
 
-mountApp(document.getElementById('root')!);
+const container = document.getElementById('root')!;
+
+if (location.pathname === '/') {
+  // Loaded on demand, so that its style sheet never applies to the app.
+  import('./workbench/mountWorkbench').then(({ mountWorkbench }) =>
+    mountWorkbench(container),
+  );
+} else {
+  mountApp(container);
+}

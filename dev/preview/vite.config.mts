@@ -65,7 +65,7 @@ export default defineConfig(({ mode }) => {
       host: '127.0.0.1',
       port: 5173,
       strictPort: true,
-      proxy: createApiProxy('http://127.0.0.1:8080'),
+      proxy: createApiProxy(process.env.API_URL ?? 'http://127.0.0.1:8080'),
     },
     build: {
       outDir: '../../build/preview',

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import accounts from '../../dev/accounts.json';
+import { createApiSender, type SendRequest } from '../../dev/createApiSender';
 import type {
   AccountRole,
   NewOrder,
@@ -44,37 +44,18 @@ export interface FixtureOptions {
   products?: Partial<FixtureProduct>[];
 }
 
-export type SendRequest = <Body>(
-  method: string,
-  path: string,
-  body?: unknown,
-) => Promise<Body>;
+export type { SendRequest };
 
 /** Arranges a test's data through the real API. */
 export class Backend {
-  constructor(readonly apiUrl: string) {}
+  readonly sendAsMarketplace: SendRequest;
 
-  readonly sendAsMarketplace = this.createSender(accounts.marketplaceApiKey);
+  constructor(readonly apiUrl: string) {
+    this.sendAsMarketplace = this.createSender(accounts.marketplaceApiKey);
+  }
 
   createSender(token: string): SendRequest {
-    return async (method, path, body) => {
-      const response = await fetch(this.apiUrl + path, {
-        method,
-        headers: {
-          Authorization: `Bearer ${token}`,
-          'Content-Type': 'application/json',
-          'Idempotency-Key': randomUUID(),
-        },
-        body: JSON.stringify(body),
-      });
-      const text = await response.text();
-      if (!response.ok) {
-        throw new Error(
-          `${method} ${path} answered ${response.status}: ${text}`,
-        );
-      }
-      return text ? JSON.parse(text) : undefined;
-    };
+    return createApiSender(this.apiUrl, token);
   }
 
   createStore(options: FixtureOptions = {}): Promise<FixtureStore> {
