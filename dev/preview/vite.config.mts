@@ -1,6 +1,6 @@
 import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
-import { createApiProxy } from './apiProxy.ts';
+import { createApiProxy } from './apiProxy.mts';
 
 // Dependencies ship .web files; the app has none.
 const extensions = [

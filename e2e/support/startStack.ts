@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { createInterface } from 'node:readline';
-import { createApiProxy } from '../../dev/preview/apiProxy';
 import { DEV_SERVER_BINARY, PREVIEW_DIRECTORY, PROJECT_ROOT } from './paths';
 
 export interface Stack {
@@ -34,6 +33,7 @@ export async function startStack(): Promise<Stack> {
   }
 
   const { preview } = await import('vite');
+  const { createApiProxy } = await import('../../dev/preview/apiProxy.mts');
   const previewServer = await preview({
     configFile: false,
     logLevel: 'silent',

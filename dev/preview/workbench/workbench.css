@@ -92,7 +92,7 @@ button:disabled {
   align-self: center;
   height: min(868px, 100vh - 32px);
   padding: 12px;
-  border-radius: 44px;
+  border-radius: 36px;
   background: #0b1020;
   box-shadow:
     0 0 0 2px #334155,
@@ -103,7 +103,7 @@ button:disabled {
   width: 390px;
   height: 100%;
   border: 0;
-  border-radius: 32px;
+  border-radius: 24px;
   background: var(--card);
 }
 main {
@@ -120,11 +120,15 @@ header p,
 .card small {
   color: var(--secondary);
 }
+/* Wrapping in reverse puts the logins above the long list of orders. */
 .columns {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(390px, 100%), 1fr));
-  align-items: start;
+  display: flex;
+  flex-wrap: wrap-reverse;
+  align-items: flex-end;
   gap: 16px;
+}
+.columns > * {
+  flex: 1 1 370px;
 }
 .stack {
   display: grid;
@@ -140,7 +144,7 @@ header p,
   display: flex;
   flex-wrap: wrap;
   justify-content: space-between;
-  gap: 20px 32px;
+  gap: 20px 16px;
   padding: 20px 24px;
   border-radius: 24px;
   background: linear-gradient(110deg, #081430, #132b66, #1e3a8a);
@@ -174,7 +178,7 @@ header p,
 }
 .summary button {
   min-height: 44px;
-  padding: 0 16px;
+  padding: 0 12px;
   border-radius: 14px;
   background: #ffffff1f;
   font-size: 14px;
@@ -219,7 +223,7 @@ summary p {
 }
 .row-action {
   display: grid;
-  width: 130px;
+  width: 134px;
 }
 .badge {
   padding: 3px 10px;

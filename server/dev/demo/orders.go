@@ -39,6 +39,7 @@ type orderGenerator struct {
 	random      *rand.Rand
 	marketplace database.Caller
 	retailer    database.Caller
+	orderCount  int
 }
 
 func newOrderGenerator(seeder Seeder, store fixture.Store) *orderGenerator {
@@ -130,7 +131,8 @@ func (g *orderGenerator) generateOrder(ctx context.Context, plan orderPlan, pick
 }
 
 func (g *orderGenerator) buildOrderRequest(fulfilment api.Fulfilment) api.NewOrder {
-	request := api.NewOrder{CustomerFirstName: chooseOne(g.random, customerNames), Fulfilment: fulfilment}
+	g.orderCount++
+	request := api.NewOrder{CustomerFirstName: customerNames[g.orderCount%len(customerNames)], Fulfilment: fulfilment}
 	if fulfilment == api.FulfilmentDelivery {
 		request.DeliveryAddress = fmt.Sprintf("%d %s", 1+g.random.IntN(120), chooseOne(g.random, streetNames))
 		request.DeliveryNote = chooseOne(g.random, deliveryNotes)
