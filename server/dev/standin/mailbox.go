@@ -8,7 +8,6 @@ import (
 	"mime/multipart"
 	"net"
 	"net/mail"
-	"slices"
 	"strings"
 	"sync"
 
@@ -45,7 +44,7 @@ func (m *Mailbox) Listen(address string) (boundAddress string, stop func(), err 
 func (m *Mailbox) ListMessages() []Mail {
 	m.mutex.Lock()
 	defer m.mutex.Unlock()
-	return slices.Concat([]Mail{}, m.messages)
+	return append([]Mail{}, m.messages...)
 }
 
 type smtpSession struct {
