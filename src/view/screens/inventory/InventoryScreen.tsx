@@ -1,0 +1,75 @@
+import FileUp from 'lucide-react-native/icons/file-up';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { IconButton, Row, type ScreenHeaderProps } from '../../../design-system';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useProducts } from '../../../hooks/useProducts';
+import type { TabScreenProps } from '../../../shared/routes';
+import { QueryContent } from '../../elements/QueryContent';
+import { Screen } from '../../elements/Screen';
+import { CategoryFilter } from './CategoryFilter';
+import { NoMatches, NoProducts } from './EmptyStates';
+import { InventoryToolbar } from './InventoryToolbar';
+import { ProductList } from './ProductList';
+import { SelectButton, SwitchSelectionButton } from './SelectionControls';
+import { NO_FILTER, useInventoryFilter } from './useInventoryFilter';
+import { useSelection } from './useSelection';
+
+export function InventoryScreen({ navigation }: TabScreenProps<'Inventory'>) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const isOffline = useIsOffline();
+  const query = useProducts();
+  const { filter, changeFilter, visibleProducts = [] } = useInventoryFilter();
+  const selection = useSelection();
+  const { selectedIds, stopSelecting } = selection;
+  const products = query.data ?? [];
+  const hasProducts = products.length > 0;
+
+  const header: ScreenHeaderProps = selectedIds
+    ? {
+        title: t('inventory.selection.title', { count: selectedIds.size, total: formatNumber(selectedIds.size) }),
+        subtitle: t('inventory.selection.hint'),
+        actions: <IconButton icon={X} accessibilityLabel={t('inventory.selection.cancel')} onPress={stopSelecting} />,
+      }
+    : {
+        title: t('inventory.title'),
+        subtitle: query.data && t('inventory.productCount', { count: products.length, total: formatNumber(products.length) }),
+        actions: (
+          <>
+            <IconButton icon={FileUp} accessibilityLabel={t('inventory.importProducts')} isDisabled={isOffline} onPress={() => navigation.navigate('ProductImport')} />
+            <IconButton variant="primary" icon={Plus} accessibilityLabel={t('inventory.addProduct')} isDisabled={isOffline} onPress={() => navigation.navigate('ProductForm')} />
+          </>
+        ),
+      };
+
+  return (
+    <Screen
+      {...header}
+      toolbar={hasProducts && <InventoryToolbar products={products} filter={filter} onChange={changeFilter} />}
+      footer={selectedIds && <SwitchSelectionButton selectedIds={selectedIds} onSwitched={stopSelecting} />}
+    >
+      <ProductList
+        products={visibleProducts}
+        filterKey={JSON.stringify(filter)}
+        selection={selection}
+        onRefresh={query.refetch}
+        header={
+          hasProducts ? (
+            <Row gap="md" justify="space-between">
+              <CategoryFilter products={products} category={filter.category} onChange={category => changeFilter({ category })} />
+              {visibleProducts.length > 0 && <SelectButton products={visibleProducts} selection={selection} />}
+            </Row>
+          ) : null
+        }
+        emptyState={
+          <QueryContent query={query} skeleton={['rows', 'rows']}>
+            {() => (hasProducts ? <NoMatches filter={filter} onClear={() => changeFilter(NO_FILTER)} /> : <NoProducts />)}
+          </QueryContent>
+        }
+      />
+    </Screen>
+  );
+}

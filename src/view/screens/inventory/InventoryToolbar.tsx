@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { IconButton, SegmentedControl } from '../../../design-system';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { Product } from '../../../shared/api/schema.generated';
+import { matchesCode } from '../../../shared/utils/barcode';
+import { SearchField } from '../../elements/SearchField';
+import type { InventoryFilter } from './useInventoryFilter';
+
+interface InventoryToolbarProps {
+  products: readonly Product[];
+  filter: InventoryFilter;
+  onChange: (changes: Partial<InventoryFilter>) => void;
+}
+
+export function InventoryToolbar({ products, filter, onChange }: InventoryToolbarProps) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const navigation = useNavigation();
+  const inputRef = useRef<TextInput>(null);
+  const [isAwaitingScan, setIsAwaitingScan] = useState(false);
+  const outOfStockCount = useMemo(() => products.filter(product => product.stockCount === 0).length, [products]);
+  const outOfStockLabel =
+    outOfStockCount > 0 ? t('inventory.filters.outOfStockWithCount', { total: formatNumber(outOfStockCount) }) : t('inventory.filters.outOfStock');
+
+  // A handheld scanner acts as a keyboard: it types the code into the focused field, followed by Enter.
+  function awaitScan(): void {
+    setIsAwaitingScan(true);
+    inputRef.current?.focus();
+  }
+
+  function openProductByCode(code: string): void {
+    const matches = products.filter(product => matchesCode(product, code));
+    if (matches.length === 1) {
+      onChange({ searchText: '' });
+      navigation.navigate('ProductForm', { productId: matches[0].id });
+    }
+  }
+
+  return (
+    <>
+      <SearchField
+        ref={inputRef}
+        label={t('inventory.search')}
+        placeholder={t(isAwaitingScan ? 'inventory.scanPlaceholder' : 'inventory.search')}
+        value={filter.searchText}
+        onChangeText={searchText => onChange({ searchText })}
+        onSubmitEditing={event => openProductByCode(event.nativeEvent.text)}
+        onBlur={() => setIsAwaitingScan(false)}
+        trailing={<IconButton variant="plain" icon={ScanBarcode} accessibilityLabel={t('inventory.scan')} onPress={awaitScan} />}
+      />
+      <SegmentedControl<InventoryFilter['stock']>
+        options={[
+          { value: 'all', label: t('inventory.filters.all') },
+          { value: 'inStock', label: t('inventory.filters.inStock') },
+          { value: 'outOfStock', label: outOfStockLabel },
+        ]}
+        value={filter.stock}
+        onChange={stock => onChange({ stock })}
+      />
+    </>
+  );
+}
