@@ -1,4 +1,7 @@
-import { readAlertCapabilities, selectAlertCapabilities } from '../../shared/redux/alertsSlice';
+import {
+  readAlertCapabilities,
+  selectAlertCapabilities,
+} from '../../shared/redux/alertsSlice';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 import { useServices } from '../useServices';
 
@@ -6,12 +9,16 @@ import { useServices } from '../useServices';
 export function useAlertCapabilities() {
   const dispatch = useAppDispatch();
   const { push, power } = useServices();
-  const { permission, isBatteryOptimized } = useAppSelector(selectAlertCapabilities);
+  const { permission, isBatteryOptimized } = useAppSelector(
+    selectAlertCapabilities,
+  );
   const rereadCapabilities = () => dispatch(readAlertCapabilities());
   return {
     isPermissionDenied: permission === 'denied',
     isBatteryOptimized,
-    openNotificationSettings: () => push.openSettings().then(rereadCapabilities),
-    openBatterySettings: () => power.openBatterySettings().then(rereadCapabilities),
+    openNotificationSettings: () =>
+      push.openSettings().then(rereadCapabilities),
+    openBatterySettings: () =>
+      power.openBatterySettings().then(rereadCapabilities),
   };
 }

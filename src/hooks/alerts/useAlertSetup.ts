@@ -1,7 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { readAlertCapabilities, requestPermissionOnce, savePushToken, selectAlertCapabilities } from '../../shared/redux/alertsSlice';
+import {
+  readAlertCapabilities,
+  requestPermissionOnce,
+  savePushToken,
+  selectAlertCapabilities,
+} from '../../shared/redux/alertsSlice';
 import { selectIsOffline } from '../../shared/redux/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 import { useServices } from '../useServices';
@@ -49,11 +54,19 @@ export function useBackgroundService(storeName: string): void {
   const { power } = useServices();
   const isOffline = useAppSelector(selectIsOffline);
   const { permission } = useAppSelector(selectAlertCapabilities);
-  const title = t(isOffline ? 'alerts.backgroundService.offline' : 'alerts.backgroundService.live');
+  const title = t(
+    isOffline
+      ? 'alerts.backgroundService.offline'
+      : 'alerts.backgroundService.live',
+  );
 
   // Android shows the service's notification only if it is posted after the permission was granted.
   useEffect(() => {
-    power.startBackgroundService({ title, body: storeName }).catch(error => console.warn('The background service did not start', error));
+    power
+      .startBackgroundService({ title, body: storeName })
+      .catch(error =>
+        console.warn('The background service did not start', error),
+      );
   }, [power, title, storeName, permission]);
   useEffect(
     () => () => {

@@ -12,9 +12,15 @@ function useAcceptableOrders(): Order[] {
   const { data: listedOrders = [] } = usePendingOrders();
   const clockOffsetMs = useAppSelector(selectClockOffsetMs);
   const [, rerender] = useReducer((renderCount: number) => renderCount + 1, 0);
-  const getRemainingMs = (order: Order) => Date.parse(order.acceptBy) - (Date.now() + clockOffsetMs);
+  const getRemainingMs = (order: Order) =>
+    Date.parse(order.acceptBy) - (Date.now() + clockOffsetMs);
   const orders = useAppSelector(
-    state => listedOrders.map(order => selectNewerOrder(state, order)).filter(order => order.status === 'pending' && getRemainingMs(order) > 0),
+    state =>
+      listedOrders
+        .map(order => selectNewerOrder(state, order))
+        .filter(
+          order => order.status === 'pending' && getRemainingMs(order) > 0,
+        ),
     shallowEqual,
   );
 
@@ -45,10 +51,16 @@ export function usePendingOrderAlert(): Order[] {
   }, [alertPlayer, hasOrders]);
 
   useEffect(() => {
-    const answeredOrders = previousOrders.current.filter(previous => !orders.some(({ id }) => id === previous.id));
+    const answeredOrders = previousOrders.current.filter(
+      previous => !orders.some(({ id }) => id === previous.id),
+    );
     previousOrders.current = orders;
     if (answeredOrders.length > 0) {
-      push.cancelNotifications(({ kind, orderId }) => kind === 'new_order' && answeredOrders.some(({ id }) => id === orderId));
+      push.cancelNotifications(
+        ({ kind, orderId }) =>
+          kind === 'new_order' &&
+          answeredOrders.some(({ id }) => id === orderId),
+      );
     }
   }, [push, orders]);
 

@@ -61,8 +61,12 @@ export function usePushMessages() {
         }
         const text = describePushMessage(message);
         setNotices(current => {
-          const otherNotices = current.filter(notice => notice.orderId !== message.orderId);
-          return presentation === 'notice' ? [message, ...otherNotices].slice(0, MAX_NOTICE_COUNT) : otherNotices;
+          const otherNotices = current.filter(
+            notice => notice.orderId !== message.orderId,
+          );
+          return presentation === 'notice'
+            ? [message, ...otherNotices].slice(0, MAX_NOTICE_COUNT)
+            : otherNotices;
         });
         if (AppState.currentState === 'background') {
           push.showNotification({ message, ...text });
@@ -72,7 +76,12 @@ export function usePushMessages() {
           alertPlayer.playOnce();
         }
         if (presentation === 'toast') {
-          showToast(text.title, { action: { label: t('alerts.view'), onPress: () => openMessage(message) } });
+          showToast(text.title, {
+            action: {
+              label: t('alerts.view'),
+              onPress: () => openMessage(message),
+            },
+          });
         }
       }),
     [alertPlayer, openMessage, push, showToast, t],

@@ -9,13 +9,17 @@ interface AlertCapabilities {
 }
 
 const PERMISSION_REQUESTED_KEY = 'hasRequestedNotificationPermission';
-const initialState: AlertCapabilities = { permission: 'unknown', isBatteryOptimized: false };
+const initialState: AlertCapabilities = {
+  permission: 'unknown',
+  isBatteryOptimized: false,
+};
 
 export const alertsSlice = createSlice({
   name: 'alerts',
   initialState,
   reducers: {
-    capabilitiesRead: (_state, { payload }: PayloadAction<AlertCapabilities>) => payload,
+    capabilitiesRead: (_state, { payload }: PayloadAction<AlertCapabilities>) =>
+      payload,
   },
   selectors: { selectAlertCapabilities: state => state },
 });
@@ -24,8 +28,13 @@ export const { selectAlertCapabilities } = alertsSlice.selectors;
 
 export function readAlertCapabilities(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services: { push, power } }) => {
-    const [permission, isBatteryOptimized] = await Promise.all([push.getPermission(), power.isBatteryOptimized()]);
-    dispatch(alertsSlice.actions.capabilitiesRead({ permission, isBatteryOptimized }));
+    const [permission, isBatteryOptimized] = await Promise.all([
+      push.getPermission(),
+      power.isBatteryOptimized(),
+    ]);
+    dispatch(
+      alertsSlice.actions.capabilitiesRead({ permission, isBatteryOptimized }),
+    );
   };
 }
 
@@ -42,6 +51,10 @@ export function requestPermissionOnce(): AppThunk<Promise<void>> {
 
 export function savePushToken(): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { client, services: { push } }) => {
-    await client.sendRequest({ method: 'PATCH', url: '/me', data: { pushToken: await push.getToken() } });
+    await client.sendRequest({
+      method: 'PATCH',
+      url: '/me',
+      data: { pushToken: await push.getToken() },
+    });
   };
 }

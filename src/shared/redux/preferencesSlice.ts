@@ -4,6 +4,9 @@ import type { AppThunk } from './store';
 
 export interface Preferences {
   theme: 'system' | 'light' | 'dark';
+  /** Unset until the user chooses; useIsKeepAwakeEnabled has the default. */
+  keepAwake?: boolean;
+  hasSeenAlertSettings?: boolean;
 }
 
 const STORAGE_KEY = 'preferences';

@@ -8,6 +8,7 @@ import {
 import { ApiClient } from '../api/ApiClient';
 import { AccountCache } from '../services/AccountCache';
 import type { DeviceServices } from '../services/DeviceServices';
+import { alertsSlice } from './alertsSlice';
 import { baseApi, type ThunkExtra } from './baseApi';
 import { connectionSlice, reachabilityChanged } from './connectionSlice';
 import { createOfflineCacheMiddleware } from './offlineCache';
@@ -15,6 +16,7 @@ import { loadPreferences, preferencesSlice } from './preferencesSlice';
 import { accountChanged, sessionSlice } from './sessionSlice';
 
 const rootReducer = combineSlices(
+  alertsSlice,
   baseApi,
   connectionSlice,
   preferencesSlice,

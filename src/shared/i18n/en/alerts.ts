@@ -13,7 +13,11 @@ export const alerts = {
   why: 'Why?',
   view: 'View',
   dismiss: 'Dismiss',
-  pending: { heading_one: 'New order', heading_other: '{{count}} new orders', accept: 'Accept order {{number}}' },
+  pending: {
+    heading_one: 'New order',
+    heading_other: '{{count}} new orders',
+    accept: 'Accept order {{number}}',
+  },
   messages: {
     new_order: {
       title: 'New order #{{number}}',
@@ -58,13 +62,31 @@ export const alerts = {
     failed: 'The sound couldn’t be played. Restart the app and try again.',
   },
   device: 'This device',
-  notifications: { granted: { title: 'Notifications are on', hint: 'Change this in your device’s settings.' }, denied: { title: 'Notifications are off', hint: 'Turn them on in your device’s settings.' } },
+  notifications: {
+    granted: {
+      title: 'Notifications are on',
+      hint: 'Change this in your device’s settings.',
+    },
+    denied: {
+      title: 'Notifications are off',
+      hint: 'Turn them on in your device’s settings.',
+    },
+  },
   keepAwake: {
     title: 'Keep the screen on',
     retailer: 'While the store is open. Keep the device plugged in.',
     picker: 'While Pickbay is open. This uses more battery.',
   },
-  battery: { optimized: { title: 'Battery saving is on', hint: 'Open the list, choose All apps, then Pickbay, then “Don’t optimise”.' }, exempt: { title: 'Battery saving is off', hint: 'Pickbay stays connected with the screen off.' } },
+  battery: {
+    optimized: {
+      title: 'Battery saving is on',
+      hint: 'Open the list, choose All apps, then Pickbay, then “Don’t optimise”.',
+    },
+    exempt: {
+      title: 'Battery saving is off',
+      hint: 'Pickbay stays connected with the screen off.',
+    },
+  },
   background: {
     supported: {
       title: 'With the screen off',

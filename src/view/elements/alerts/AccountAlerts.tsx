@@ -1,10 +1,17 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useBackgroundService, useNotificationPermission, usePushRegistration } from '../../../hooks/alerts/useAlertSetup';
+import {
+  useBackgroundService,
+  useNotificationPermission,
+  usePushRegistration,
+} from '../../../hooks/alerts/useAlertSetup';
 import { useKeepAwake } from '../../../hooks/alerts/useKeepAwake';
 import { usePendingOrderAlert } from '../../../hooks/alerts/usePendingOrderAlert';
 import { usePushMessages } from '../../../hooks/alerts/usePushMessages';
 import { useAccount } from '../../../hooks/useAccount';
-import { useCurrentRoute, type CurrentRoute } from '../../../hooks/useCurrentRoute';
+import {
+  useCurrentRoute,
+  type CurrentRoute,
+} from '../../../hooks/useCurrentRoute';
 import type { Order } from '../../../shared/api/schema.generated';
 import { useGetDashboardQuery } from '../../../shared/redux/dashboardApi';
 import { ordersApi } from '../../../shared/redux/ordersApi';
@@ -13,12 +20,17 @@ import { NoticeBanner } from './NoticeBanner';
 import { PendingOrderBanner } from './PendingOrderBanner';
 
 // These subscriptions keep every open order current and cached, whichever screen is showing.
-const { useInfiniteQuerySubscription: useOrderListSubscription } = ordersApi.endpoints.listOrders;
+const { useInfiniteQuerySubscription: useOrderListSubscription } =
+  ordersApi.endpoints.listOrders;
 
 /** Reports whether the screen of `route` shows the countdown and Accept of `order` itself. */
 function isShownOnRoute(order: Order, route: CurrentRoute): boolean {
   const { tab = 'pending', orderId } = route.params ?? {};
-  return route.name === 'Dashboard' || (route.name === 'Orders' && tab === 'pending') || (route.name === 'Order' && orderId === order.id);
+  return (
+    route.name === 'Dashboard' ||
+    (route.name === 'Orders' && tab === 'pending') ||
+    (route.name === 'Order' && orderId === order.id)
+  );
 }
 
 /** Wraps a retailer's navigator in the ringing, banners and notifications that work on every screen. */
@@ -30,10 +42,22 @@ export function RetailerAlerts({ children }: PropsWithChildren) {
   // A paused store can resume by itself, so only a closed one lets the screen lock.
   useKeepAwake(storeStatus !== 'closed' || pendingOrders.length > 0);
 
-  const bannerOrders = pendingOrders.filter(order => route && !isShownOnRoute(order, route));
+  const bannerOrders = pendingOrders.filter(
+    order => route && !isShownOnRoute(order, route),
+  );
   const [order] = bannerOrders;
   return (
-    <AccountAlerts orderBanner={order && <PendingOrderBanner key={order.id} order={order} pendingCount={bannerOrders.length} />}>
+    <AccountAlerts
+      orderBanner={
+        order && (
+          <PendingOrderBanner
+            key={order.id}
+            order={order}
+            pendingCount={bannerOrders.length}
+          />
+        )
+      }
+    >
       {children}
     </AccountAlerts>
   );
@@ -47,7 +71,10 @@ export function PickerAlerts({ children }: PropsWithChildren) {
   return <AccountAlerts>{children}</AccountAlerts>;
 }
 
-function AccountAlerts({ orderBanner, children }: PropsWithChildren<{ orderBanner?: ReactNode }>) {
+function AccountAlerts({
+  orderBanner,
+  children,
+}: PropsWithChildren<{ orderBanner?: ReactNode }>) {
   const { notice, openMessage, dismissMessage } = usePushMessages();
   useNotificationPermission();
   usePushRegistration();
@@ -56,7 +83,14 @@ function AccountAlerts({ orderBanner, children }: PropsWithChildren<{ orderBanne
   const banner = (orderBanner || notice) && (
     <>
       {orderBanner}
-      {notice && <NoticeBanner key={notice.id} message={notice} onOpen={openMessage} onDismiss={dismissMessage} />}
+      {notice && (
+        <NoticeBanner
+          key={notice.id}
+          message={notice}
+          onOpen={openMessage}
+          onDismiss={dismissMessage}
+        />
+      )}
     </>
   );
   return <AlertFrame banner={banner}>{children}</AlertFrame>;

@@ -15,17 +15,40 @@ export function AlertSetupBanner() {
   const navigation = useNavigation();
   const { power } = useServices();
   const { hasSeenAlertSettings } = useAppSelector(selectPreferences);
-  const { isPermissionDenied, isBatteryOptimized, openNotificationSettings } = useAlertCapabilities();
+  const { isPermissionDenied, isBatteryOptimized, openNotificationSettings } =
+    useAlertCapabilities();
   const openAlertSettings = () => navigation.navigate('AlertSettings');
 
   if (isPermissionDenied) {
-    return <Banner icon={BellOff} message={t('alerts.permissionBanner')} action={{ label: t('alerts.turnOn'), onPress: openNotificationSettings }} />;
+    return (
+      <Banner
+        icon={BellOff}
+        message={t('alerts.permissionBanner')}
+        action={{
+          label: t('alerts.turnOn'),
+          onPress: openNotificationSettings,
+        }}
+      />
+    );
   }
   if (isBatteryOptimized) {
-    return <Banner icon={BatteryWarning} message={t('alerts.batteryBanner')} action={{ label: t('alerts.fix'), onPress: openAlertSettings }} />;
+    return (
+      <Banner
+        icon={BatteryWarning}
+        message={t('alerts.batteryBanner')}
+        action={{ label: t('alerts.fix'), onPress: openAlertSettings }}
+      />
+    );
   }
   if (!power.supportsBackground && !hasSeenAlertSettings) {
-    return <Banner tone="info" icon={Smartphone} message={t('alerts.foregroundBanner')} action={{ label: t('alerts.why'), onPress: openAlertSettings }} />;
+    return (
+      <Banner
+        tone="info"
+        icon={Smartphone}
+        message={t('alerts.foregroundBanner')}
+        action={{ label: t('alerts.why'), onPress: openAlertSettings }}
+      />
+    );
   }
   return null;
 }

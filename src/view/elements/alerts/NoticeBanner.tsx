@@ -5,8 +5,23 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, Entrance, IconButton, IconTile, Row, SPACING, Text, Touchable, useAnnouncement, type IconComponent, type Tone } from '../../../design-system';
-import type { PushKind, PushMessage } from '../../../shared/api/schema.generated';
+import {
+  Column,
+  Entrance,
+  IconButton,
+  IconTile,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+  useAnnouncement,
+  type IconComponent,
+  type Tone,
+} from '../../../design-system';
+import type {
+  PushKind,
+  PushMessage,
+} from '../../../shared/api/schema.generated';
 import { describePushMessage } from '../../../shared/i18n/describePushMessage';
 
 interface NoticeBannerProps {
@@ -24,7 +39,11 @@ const TILES: Partial<Record<PushKind, { icon: IconComponent; tone: Tone }>> = {
 };
 
 /** A push message that changes what the user should be doing, and so stays until it is opened or dismissed. */
-export function NoticeBanner({ message, onOpen, onDismiss }: NoticeBannerProps) {
+export function NoticeBanner({
+  message,
+  onOpen,
+  onDismiss,
+}: NoticeBannerProps) {
   const { t } = useTranslation();
   const { title, body } = describePushMessage(message);
   useAnnouncement(title);
@@ -37,17 +56,32 @@ export function NoticeBanner({ message, onOpen, onDismiss }: NoticeBannerProps) 
             <Text variant="rowTitle" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {title}
             </Text>
-            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {body}
             </Text>
           </Column>
         </Touchable>
-        <IconButton icon={X} variant="plain" accessibilityLabel={t('alerts.dismiss')} onPress={() => onDismiss(message)} />
+        <IconButton
+          icon={X}
+          variant="plain"
+          accessibilityLabel={t('alerts.dismiss')}
+          onPress={() => onDismiss(message)}
+        />
       </Row>
     </Entrance>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xs },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
 });

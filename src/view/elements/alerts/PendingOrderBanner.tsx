@@ -23,13 +23,22 @@ import { countItems } from '../orderText';
 const MAX_FONT_SCALE = 1.4;
 
 /** The most urgent of `pendingCount` orders, with its countdown and Accept. */
-export function PendingOrderBanner({ order, pendingCount }: { order: Order; pendingCount: number }) {
+export function PendingOrderBanner({
+  order,
+  pendingCount,
+}: {
+  order: Order;
+  pendingCount: number;
+}) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const openOrder = useOpenOrder();
   const { transitionTo, isLoading } = useOrderTransition(order);
   const heading = t('alerts.pending.heading', { count: pendingCount });
-  const facts = [t('orders.itemCount', { count: countItems(order) }), order.totalMinor !== undefined && formatMoney(order.totalMinor)];
+  const facts = [
+    t('orders.itemCount', { count: countItems(order) }),
+    order.totalMinor !== undefined && formatMoney(order.totalMinor),
+  ];
   useAnnouncement(heading);
   return (
     <Entrance>
@@ -38,13 +47,28 @@ export function PendingOrderBanner({ order, pendingCount }: { order: Order; pend
           <Touchable onPress={() => openOrder(order.id)} style={styles.summary}>
             <AcceptCountdown order={order} surface="summary" />
             <Column fill>
-              <Text variant="overline" color="accent" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              <Text
+                variant="overline"
+                color="accent"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
                 {heading}
               </Text>
-              <Text variant="rowTitle" color="onSummary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              <Text
+                variant="rowTitle"
+                color="onSummary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
                 #{order.number} · {order.customerFirstName}
               </Text>
-              <Text variant="caption" color="onSummaryMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              <Text
+                variant="caption"
+                color="onSummaryMuted"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
                 {facts.filter(Boolean).join(' · ')}
               </Text>
             </Column>
@@ -52,7 +76,9 @@ export function PendingOrderBanner({ order, pendingCount }: { order: Order; pend
           <ThemeProvider isDark>
             <ActionButton
               label={t('orders.actions.accept')}
-              accessibilityLabel={t('alerts.pending.accept', { number: order.number })}
+              accessibilityLabel={t('alerts.pending.accept', {
+                number: order.number,
+              })}
               isLoading={isLoading}
               onPress={() => transitionTo('accepted')}
             />
@@ -65,5 +91,10 @@ export function PendingOrderBanner({ order, pendingCount }: { order: Order; pend
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.md, borderRadius: RADIUS.card },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
 });

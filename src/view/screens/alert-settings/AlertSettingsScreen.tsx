@@ -11,24 +11,34 @@ import { ScrollContent } from '../../elements/ScrollContent';
 import { DeviceSettingsCard } from './DeviceSettingsCard';
 import { SoundCard } from './SoundCard';
 
-export function AlertSettingsScreen({ navigation }: ScreenProps<'AlertSettings'>) {
+export function AlertSettingsScreen({
+  navigation,
+}: ScreenProps<'AlertSettings'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const background = useServices().power.supportsBackground ? 'supported' : 'unsupported';
+  const background = useServices().power.supportsBackground
+    ? 'supported'
+    : 'unsupported';
 
   useEffect(() => {
     dispatch(savePreferences({ hasSeenAlertSettings: true }));
   }, [dispatch]);
 
   return (
-    <Screen title={t('alerts.title')} onBack={navigation.goBack} actions={<ConnectionBadge />}>
+    <Screen
+      title={t('alerts.title')}
+      onBack={navigation.goBack}
+      actions={<ConnectionBadge />}
+    >
       <ScrollContent>
         <SoundCard />
         <SectionHeader title={t('alerts.device')} />
         <DeviceSettingsCard />
         <SectionHeader title={t(`alerts.background.${background}.title`)} />
         <Card>
-          <Text color="textSecondary">{t(`alerts.background.${background}.body`)}</Text>
+          <Text color="textSecondary">
+            {t(`alerts.background.${background}.body`)}
+          </Text>
         </Card>
       </ScrollContent>
     </Screen>

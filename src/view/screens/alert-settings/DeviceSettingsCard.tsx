@@ -18,21 +18,38 @@ export function DeviceSettingsCard() {
   const { role } = useAccount();
   const { power } = useServices();
   const isKeepAwakeEnabled = useIsKeepAwakeEnabled();
-  const { isPermissionDenied, isBatteryOptimized, openNotificationSettings, openBatterySettings } = useAlertCapabilities();
+  const {
+    isPermissionDenied,
+    isBatteryOptimized,
+    openNotificationSettings,
+    openBatterySettings,
+  } = useAlertCapabilities();
   const notificationState = isPermissionDenied ? 'denied' : 'granted';
   const batteryState = isBatteryOptimized ? 'optimized' : 'exempt';
 
   return (
     <ListCard>
       <ListRow
-        leading={isPermissionDenied ? <IconTile icon={BellOff} tone="warning" /> : <IconTile icon={Bell} tone="success" />}
+        leading={
+          isPermissionDenied ? (
+            <IconTile icon={BellOff} tone="warning" />
+          ) : (
+            <IconTile icon={Bell} tone="success" />
+          )
+        }
         title={t(`alerts.notifications.${notificationState}.title`)}
         subtitle={t(`alerts.notifications.${notificationState}.hint`)}
         onPress={openNotificationSettings}
       />
       {power.supportsBackground && (
         <ListRow
-          leading={isBatteryOptimized ? <IconTile icon={BatteryWarning} tone="warning" /> : <IconTile icon={BatteryCharging} tone="success" />}
+          leading={
+            isBatteryOptimized ? (
+              <IconTile icon={BatteryWarning} tone="warning" />
+            ) : (
+              <IconTile icon={BatteryCharging} tone="success" />
+            )
+          }
           title={t(`alerts.battery.${batteryState}.title`)}
           subtitle={t(`alerts.battery.${batteryState}.hint`)}
           onPress={openBatterySettings}
@@ -43,7 +60,11 @@ export function DeviceSettingsCard() {
         title={t('alerts.keepAwake.title')}
         subtitle={t(`alerts.keepAwake.${role}`)}
         trailing={
-          <Switch accessibilityLabel={t('alerts.keepAwake.title')} value={isKeepAwakeEnabled} onChange={keepAwake => dispatch(savePreferences({ keepAwake }))} />
+          <Switch
+            accessibilityLabel={t('alerts.keepAwake.title')}
+            value={isKeepAwakeEnabled}
+            onChange={keepAwake => dispatch(savePreferences({ keepAwake }))}
+          />
         }
       />
     </ListCard>

@@ -1,6 +1,13 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, SummaryCard, Text, ThemeProvider, useToast } from '../../../design-system';
+import {
+  Button,
+  Column,
+  SummaryCard,
+  Text,
+  ThemeProvider,
+  useToast,
+} from '../../../design-system';
 import { useAccount } from '../../../hooks/useAccount';
 import { useServices } from '../../../hooks/useServices';
 
@@ -31,7 +38,11 @@ export function SoundCard() {
           <Text color="onSummaryMuted">{t('alerts.sound.hint')}</Text>
         </Column>
         <ThemeProvider isDark>
-          <Button icon={Volume2} label={t('alerts.sound.test')} onPress={playTestSound} />
+          <Button
+            icon={Volume2}
+            label={t('alerts.sound.test')}
+            onPress={playTestSound}
+          />
         </ThemeProvider>
       </Column>
     </SummaryCard>
