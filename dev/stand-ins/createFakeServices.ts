@@ -1,5 +1,6 @@
 import type { DeviceServices } from '../../src/shared/services/DeviceServices';
 import type { Network } from '../../src/shared/services/Network';
+import { fakeDocumentPicker } from './fakeDocumentPicker';
 import { FakeFileShareService } from './FakeFileShareService';
 import { fakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeAlertPlayer } from './FakeAlertPlayer';
@@ -22,6 +23,7 @@ export function createFakeServices(
     dateTimePicker: fakeDateTimePicker,
     imagePicker: fakeImagePicker,
     network,
+    documentPicker: fakeDocumentPicker,
     fileShare: new FakeFileShareService(),
     alertPlayer: new FakeAlertPlayer(),
     listCache: createFakeListCache(backend),

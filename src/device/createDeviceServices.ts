@@ -1,6 +1,7 @@
 import { createXhrNetwork } from '../shared/api/xhrNetwork';
 import type { DeviceServices } from '../shared/services/DeviceServices';
 import { EncryptedTokenStorage } from './EncryptedTokenStorage';
+import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { NativeFileShareService } from './NativeFileShareService';
 import { nativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeAlertPlayer } from './NativeAlertPlayer';
@@ -16,6 +17,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     dateTimePicker: nativeDateTimePicker,
     imagePicker: nativeImagePicker,
     network: createXhrNetwork(apiUrl),
+    documentPicker: nativeDocumentPicker,
     fileShare: new NativeFileShareService(),
     alertPlayer: new NativeAlertPlayer(),
     listCache: new RealmListCache(),

@@ -2,6 +2,8 @@ import { OrderDetailScreen } from '../view/screens/order-detail/OrderDetailScree
 import { OrderHistoryScreen } from '../view/screens/orders/OrderHistoryScreen';
 import { MemberFormScreen } from '../view/screens/team/MemberFormScreen';
 import { TransactionsScreen } from '../view/screens/wallet/TransactionsScreen';
+import { ImportRowsScreen } from '../view/screens/product-import/ImportRowsScreen';
+import { ProductImportScreen } from '../view/screens/product-import/ProductImportScreen';
 import { RetailerTabs } from './RetailerTabs';
 import { ACCOUNT_SCREENS, PUBLIC_SCREENS } from './sharedScreens';
 import { Stack, STACK_OPTIONS } from './stack';
@@ -18,6 +20,8 @@ export function RetailerNavigator() {
       <Stack.Screen name="OrderHistory" component={OrderHistoryScreen} />
       <Stack.Screen name="MemberForm" component={MemberFormScreen} />
       <Stack.Screen name="Transactions" component={TransactionsScreen} />
+      <Stack.Screen name="ProductImport" component={ProductImportScreen} />
+      <Stack.Screen name="ImportRows" component={ImportRowsScreen} />
       {ACCOUNT_SCREENS}
       {PUBLIC_SCREENS}
     </Stack.Navigator>

@@ -60,6 +60,10 @@ export const LINKING: Record<
         Automation: 'store/automation',
         ProductForm: 'inventory/product',
         ProductImport: 'inventory/import',
+        ImportRows: {
+          path: 'inventory/import/:importId/:outcome',
+          parse: { version: Number },
+        },
         MemberForm: 'team/member',
         Transactions: 'wallet/transactions',
       },

@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { ImportRowsQuery } from './redux/catalogApi';
 
 export const RETAILER_ORDER_TABS = [
   'pending',
@@ -42,6 +43,7 @@ export type StackParamList = {
   Automation: undefined;
   ProductForm: { productId?: string } | undefined;
   ProductImport: undefined;
+  ImportRows: ImportRowsQuery;
   MemberForm: { memberId?: string } | undefined;
   Transactions: undefined;
 };

@@ -58,8 +58,8 @@ func TestAnInchMarkIsPartOfTheName(t *testing.T) {
 }
 
 func TestAnUnclosedQuoteIsRefusedWithItsRow(t *testing.T) {
-	err := requireFileError(t, "Name,SKU,Price\nTea,1,2\n\"Beans,2,5\nMilk,3,1\n", "import_unmatched_quote")
-	assert.Equal(t, 3, err.Params["rowNumber"])
+	params := requireFileError(t, "Name,SKU,Price\nTea,1,2\n\"Beans,2,5\nMilk,3,1\n", "import_unmatched_quote")
+	assert.Equal(t, 3, params["rowNumber"])
 }
 
 func TestAnUnquotedDecimalCommaSkipsItsRow(t *testing.T) {

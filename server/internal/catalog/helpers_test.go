@@ -39,13 +39,13 @@ func previewWithOptions(t *testing.T, file string, options api.ImportOptions, pr
 	return testPreview{ImportPreview: preview, rows: rows}
 }
 
-func requireFileError(t *testing.T, file, expectedCode string) *apperror.Error {
+func requireFileError(t *testing.T, file, expectedCode string) api.MessageParams {
 	t.Helper()
 	_, _, err := previewFile([]byte(file), api.ImportOptions{}, "USD", newTestSnapshot())
 	var appError *apperror.Error
 	require.ErrorAs(t, err, &appError)
 	require.Equal(t, expectedCode, appError.Code)
-	return appError
+	return appError.Params
 }
 
 // formatAdded returns "name|sku|price|stock|category|barcode" for each added row.

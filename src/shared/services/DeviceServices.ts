@@ -1,4 +1,5 @@
 import type { DateTimePickerService } from './DateTimePickerService';
+import type { DocumentPicker } from './DocumentPicker';
 import type { FileShareService } from './FileShareService';
 import type { AlertPlayer } from './AlertPlayer';
 import type { ListCache } from './ListCache';
@@ -12,6 +13,7 @@ import type { TokenStorage } from './TokenStorage';
 /** Everything that an entry point hands to App. */
 export interface DeviceServices {
   dateTimePicker: DateTimePickerService;
+  documentPicker: DocumentPicker;
   fileShare: FileShareService;
   alertPlayer: AlertPlayer;
   listCache: ListCache;
