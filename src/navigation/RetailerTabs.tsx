@@ -2,9 +2,16 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { useRef } from 'react';
 import type { TabParamList } from '../shared/routes';
+import { StoreClockRefresher } from '../view/elements/StoreClockRefresher';
+import {
+  TabLeaveContext,
+  type LeaveInterceptor,
+} from '../view/elements/TabLeaveGuard';
 import { DashboardScreen } from '../view/screens/dashboard/DashboardScreen';
 import { OrdersScreen } from '../view/screens/orders/OrdersScreen';
+import { StoreScreen } from '../view/screens/store/StoreScreen';
 import { TeamScreen } from '../view/screens/team/TeamScreen';
 import { WalletScreen } from '../view/screens/wallet/WalletScreen';
 import { FloatingTabBar } from './FloatingTabBar';
@@ -16,12 +23,28 @@ const renderTabBar = (props: BottomTabBarProps) => (
 );
 
 export function RetailerTabs() {
+  const interceptorRef = useRef<LeaveInterceptor>(null);
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
-      <Tab.Screen name="Dashboard" component={DashboardScreen} />
-      <Tab.Screen name="Orders" component={OrdersScreen} />
-      <Tab.Screen name="Team" component={TeamScreen} />
-      <Tab.Screen name="Wallet" component={WalletScreen} />
-    </Tab.Navigator>
+    <TabLeaveContext value={interceptorRef}>
+      <StoreClockRefresher />
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={renderTabBar}
+        screenListeners={({ navigation, route }) => ({
+          tabPress: event => {
+            if (interceptorRef.current && !navigation.isFocused()) {
+              event.preventDefault();
+              interceptorRef.current(() => navigation.navigate(route.name));
+            }
+          },
+        })}
+      >
+        <Tab.Screen name="Dashboard" component={DashboardScreen} />
+        <Tab.Screen name="Orders" component={OrdersScreen} />
+        <Tab.Screen name="Store" component={StoreScreen} />
+        <Tab.Screen name="Team" component={TeamScreen} />
+        <Tab.Screen name="Wallet" component={WalletScreen} />
+      </Tab.Navigator>
+    </TabLeaveContext>
   );
 }

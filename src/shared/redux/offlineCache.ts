@@ -5,12 +5,14 @@ import { dashboardApi } from './dashboardApi';
 import { ordersApi } from './ordersApi';
 import type { sessionSlice } from './sessionSlice';
 import type { AppThunk } from './store';
+import { storeApi } from './storeApi';
 import { walletApi } from './walletApi';
 
 /** The queries that can be read offline. Each must have few distinct arguments, because nothing is evicted. */
 const CACHED_ENDPOINTS = [
   dashboardApi.endpoints.getDashboard,
   ordersApi.endpoints.listOrders,
+  storeApi.endpoints.getHours,
   walletApi.endpoints.getWallet,
   walletApi.endpoints.listRecentTransactions,
   walletApi.endpoints.listTransactions,

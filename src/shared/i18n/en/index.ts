@@ -5,6 +5,7 @@ import { common, commonErrors } from './common';
 import { dashboard, dashboardErrors } from './dashboard';
 import { help, helpErrors } from './help';
 import { inventory, inventoryErrors } from './inventory';
+import { legal } from './legal';
 import { orders, ordersErrors } from './orders';
 import { picking, pickingErrors } from './picking';
 import { signIn, signInErrors } from './signIn';
@@ -20,6 +21,7 @@ export const en = {
   dashboard,
   help,
   inventory,
+  legal,
   orders,
   picking,
   signIn,

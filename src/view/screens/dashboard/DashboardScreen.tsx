@@ -7,8 +7,8 @@ import { QueryContent } from '../../elements/QueryContent';
 import { Screen } from '../../elements/Screen';
 import { ScrollContent } from '../../elements/ScrollContent';
 import { StoreStatusBadge } from '../../elements/StoreStatusBadge';
-import { DaySummary } from './DaySummary';
-import { NewOrders } from './NewOrders';
+import { formatStatusDuration } from '../../elements/storeText';
+import { DashboardContent } from './DashboardContent';
 
 export function DashboardScreen() {
   const dispatch = useAppDispatch();
@@ -24,6 +24,7 @@ export function DashboardScreen() {
   return (
     <Screen
       title={storeName}
+      subtitle={store && formatStatusDuration(store)}
       actions={
         <>
           {store && <StoreStatusBadge store={store} />}
@@ -33,12 +34,7 @@ export function DashboardScreen() {
     >
       <ScrollContent onRefresh={refreshDashboard}>
         <QueryContent query={query} skeleton={['summary', 'card', 'card']}>
-          {dashboard => (
-            <>
-              <DaySummary dashboard={dashboard} />
-              <NewOrders />
-            </>
-          )}
+          {dashboard => <DashboardContent dashboard={dashboard} />}
         </QueryContent>
       </ScrollContent>
     </Screen>

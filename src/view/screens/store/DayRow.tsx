@@ -1,0 +1,117 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Column,
+  ErrorText,
+  IconButton,
+  RADIUS,
+  Row,
+  SIZE,
+  SPACING,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../../design-system';
+import type {
+  OpeningHours,
+  TimeRange,
+} from '../../../shared/api/schema.generated';
+import { formatRanges, formatWeekday } from './hoursText';
+import { appendRange, MAX_RANGE_COUNT } from './settingsForm';
+
+interface DayRowProps {
+  ref: Ref<View>;
+  day: OpeningHours;
+  error: string | undefined;
+  isDisabled: boolean;
+  onEdit: () => void;
+  onChange: (ranges: TimeRange[]) => void;
+}
+
+export function DayRow({
+  ref,
+  day: { weekday, ranges },
+  error,
+  isDisabled,
+  onEdit,
+  onChange,
+}: DayRowProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const day = formatWeekday(weekday, 'long');
+  const rangeTexts = formatRanges(ranges);
+  const chipStyle = {
+    backgroundColor: ranges.length > 0 ? colors.inset : colors.card,
+    borderColor: error ? colors.danger : colors.border,
+  };
+  const textColor =
+    ranges.length > 0 && !isDisabled ? 'textPrimary' : 'textTertiary';
+
+  function addRange(): void {
+    onChange(appendRange(ranges));
+    onEdit();
+  }
+
+  return (
+    <View ref={ref} style={styles.row}>
+      <Text variant="label" aria-hidden style={styles.weekday}>
+        {formatWeekday(weekday, 'short')}
+      </Text>
+      <Column fill gap="xs">
+        <Touchable
+          aria-label={`${day}: ${rangeTexts.join(', ')}`}
+          disabled={isDisabled}
+          onPress={onEdit}
+        >
+          <Row wrap gap="xs">
+            {rangeTexts.map((text, index) => (
+              <View key={index} style={[styles.chip, chipStyle]}>
+                <Text variant="label" color={error ? 'danger' : textColor}>
+                  {text}
+                </Text>
+              </View>
+            ))}
+          </Row>
+        </Touchable>
+        {!!error && <ErrorText message={error} />}
+      </Column>
+      {ranges.length < MAX_RANGE_COUNT ? (
+        <IconButton
+          variant="plain"
+          icon={Plus}
+          accessibilityLabel={t('store.hours.addRangeOn', { day })}
+          isDisabled={isDisabled}
+          onPress={addRange}
+        />
+      ) : (
+        <IconButton
+          variant="plain"
+          icon={X}
+          accessibilityLabel={t('store.hours.removeSecondRangeOn', { day })}
+          isDisabled={isDisabled}
+          onPress={() => onChange(ranges.slice(0, 1))}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingVertical: SPACING.sm,
+    marginRight: -SPACING.md,
+  },
+  weekday: { minWidth: 40, paddingTop: 13, paddingRight: SPACING.xs },
+  chip: {
+    justifyContent: 'center',
+    minHeight: SIZE.touchTarget,
+    paddingHorizontal: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.tile,
+  },
+});
