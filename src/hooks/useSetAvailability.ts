@@ -12,19 +12,37 @@ export function useSetAvailability() {
   const { formatNumber } = useFormatters();
   const showToast = useToast();
   const runAction = useRunAction();
-  const [sendRequest, { isLoading, originalArgs }] = useSetAvailabilityMutation();
+  const [sendRequest, { isLoading, originalArgs }] =
+    useSetAvailabilityMutation();
   const setAvailability = useCallback(
     (productIds: string[], availability: Availability) =>
       runAction(async () => {
-        const { switchedCount } = await sendRequest({ productIds, availability }).unwrap();
+        const { switchedCount } = await sendRequest({
+          productIds,
+          availability,
+        }).unwrap();
         const skippedCount = productIds.length - switchedCount;
         if (availability === 'available' && skippedCount > 0) {
-          showToast(t('inventory.availability.skipped', { count: skippedCount, total: formatNumber(skippedCount) }), { tone: 'error' });
+          showToast(
+            t('inventory.availability.skipped', {
+              count: skippedCount,
+              total: formatNumber(skippedCount),
+            }),
+            { tone: 'error' },
+          );
         } else {
-          showToast(t(`inventory.availability.done.${availability}`, { count: switchedCount, total: formatNumber(switchedCount) }));
+          showToast(
+            t(`inventory.availability.done.${availability}`, {
+              count: switchedCount,
+              total: formatNumber(switchedCount),
+            }),
+          );
         }
       }),
     [formatNumber, runAction, sendRequest, showToast, t],
   );
-  return { setAvailability, pendingAvailability: isLoading ? originalArgs?.availability : undefined };
+  return {
+    setAvailability,
+    pendingAvailability: isLoading ? originalArgs?.availability : undefined,
+  };
 }

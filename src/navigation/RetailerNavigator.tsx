@@ -4,6 +4,7 @@ import { MemberFormScreen } from '../view/screens/team/MemberFormScreen';
 import { TransactionsScreen } from '../view/screens/wallet/TransactionsScreen';
 import { ImportRowsScreen } from '../view/screens/product-import/ImportRowsScreen';
 import { ProductImportScreen } from '../view/screens/product-import/ProductImportScreen';
+import { ProductFormScreen } from '../view/screens/product-form/ProductFormScreen';
 import { RetailerTabs } from './RetailerTabs';
 import { ACCOUNT_SCREENS, PUBLIC_SCREENS } from './sharedScreens';
 import { Stack, STACK_OPTIONS } from './stack';
@@ -22,6 +23,7 @@ export function RetailerNavigator() {
       <Stack.Screen name="Transactions" component={TransactionsScreen} />
       <Stack.Screen name="ProductImport" component={ProductImportScreen} />
       <Stack.Screen name="ImportRows" component={ImportRowsScreen} />
+      <Stack.Screen name="ProductForm" component={ProductFormScreen} />
       {ACCOUNT_SCREENS}
       {PUBLIC_SCREENS}
     </Stack.Navigator>

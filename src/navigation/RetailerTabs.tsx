@@ -10,6 +10,7 @@ import {
   type LeaveInterceptor,
 } from '../view/elements/TabLeaveGuard';
 import { DashboardScreen } from '../view/screens/dashboard/DashboardScreen';
+import { InventoryScreen } from '../view/screens/inventory/InventoryScreen';
 import { OrdersScreen } from '../view/screens/orders/OrdersScreen';
 import { StoreScreen } from '../view/screens/store/StoreScreen';
 import { TeamScreen } from '../view/screens/team/TeamScreen';
@@ -42,7 +43,8 @@ export function RetailerTabs() {
         <Tab.Screen name="Dashboard" component={DashboardScreen} />
         <Tab.Screen name="Orders" component={OrdersScreen} />
         <Tab.Screen name="Store" component={StoreScreen} />
-        <Tab.Screen name="Team" component={TeamScreen} />
+        <Tab.Screen name="Inventory" component={InventoryScreen} />
+      <Tab.Screen name="Team" component={TeamScreen} />
         <Tab.Screen name="Wallet" component={WalletScreen} />
       </Tab.Navigator>
     </TabLeaveContext>

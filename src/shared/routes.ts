@@ -41,7 +41,7 @@ export type StackParamList = {
   OrderHistory: undefined;
   OrderPicking: { orderId: string };
   Automation: undefined;
-  ProductForm: { productId?: string } | undefined;
+  ProductForm: { productId?: string; barcode?: string } | undefined;
   ProductImport: undefined;
   ImportRows: ImportRowsQuery;
   MemberForm: { memberId?: string } | undefined;

@@ -50,12 +50,3 @@ function sortByName(products: readonly Product[]): Product[] {
     .sort((first, second) => (first.key < second.key ? -1 : 1))
     .map(({ product }) => product);
 }
-
-/** Returns the distinct categories in alphabetical order. */
-export function listCategories(products: readonly Product[]): string[] {
-  return [...new Set(products.map(product => product.category))]
-    .filter(category => category !== '')
-    .sort((first, second) =>
-      normalizeText(first) < normalizeText(second) ? -1 : 1,
-    );
-}

@@ -1,6 +1,7 @@
 import type { Product } from '../api/schema.generated';
 
-export type ProductStatus = 'onSale' | 'outOfStock' | 'off' | 'offUntilTomorrow';
+export type ProductStatus =
+  'onSale' | 'outOfStock' | 'off' | 'offUntilTomorrow';
 
 export function getProductStatus(product: Product): ProductStatus {
   if (product.stockCount === 0) {

@@ -3,7 +3,13 @@ import CircleOff from 'lucide-react-native/icons/circle-off';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { IconTile, ListCard, ListRow, Sheet, useTheme } from '../../design-system';
+import {
+  IconTile,
+  ListCard,
+  ListRow,
+  Sheet,
+  useTheme,
+} from '../../design-system';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSetAvailability } from '../../hooks/useSetAvailability';
 
@@ -21,13 +27,22 @@ interface AvailabilitySheetProps {
 }
 
 /** Switches one or more products on, off, or off until tomorrow. */
-export function AvailabilitySheet({ productIds, subtitle, onSwitched, onClose }: AvailabilitySheetProps) {
+export function AvailabilitySheet({
+  productIds,
+  subtitle,
+  onSwitched,
+  onClose,
+}: AvailabilitySheetProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOffline = useIsOffline();
   const { setAvailability, pendingAvailability } = useSetAvailability();
   return (
-    <Sheet title={t('inventory.availability.title')} subtitle={subtitle} onClose={onClose}>
+    <Sheet
+      title={t('inventory.availability.title')}
+      subtitle={subtitle}
+      onClose={onClose}
+    >
       <ListCard>
         {OPTIONS.map(({ availability, icon, tone }) => (
           <ListRow
@@ -35,7 +50,11 @@ export function AvailabilitySheet({ productIds, subtitle, onSwitched, onClose }:
             title={t(`inventory.availability.options.${availability}`)}
             subtitle={t(`inventory.availability.hints.${availability}`)}
             leading={<IconTile icon={icon} tone={tone} />}
-            trailing={pendingAvailability === availability && <ActivityIndicator color={colors.link} aria-hidden />}
+            trailing={
+              pendingAvailability === availability && (
+                <ActivityIndicator color={colors.link} aria-hidden />
+              )
+            }
             isDisabled={isOffline || pendingAvailability !== undefined}
             onPress={async () => {
               if (await setAvailability(productIds, availability)) {

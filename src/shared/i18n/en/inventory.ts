@@ -13,6 +13,7 @@ export const inventory = {
     outOfStock: 'Out of stock',
     outOfStockWithCount: 'Out of stock {{total}}',
     category: 'Category',
+    searchCategories: 'Search all categories',
     allCategories: 'All categories',
   },
   empty: {
@@ -53,7 +54,8 @@ export const inventory = {
     all: 'Select all',
     none: 'Select none',
     cancel: 'Stop selecting',
-    title: '{{total}} selected',
+    title_one: '{{total}} selected',
+    title_other: '{{total}} selected',
     hint: 'Tap the products to switch together',
     action: 'Switch on or off',
   },
@@ -75,7 +77,8 @@ export const inventory = {
       available_one: '{{total}} product is on sale',
       available_other: '{{total}} products are on sale',
       unavailable_until_tomorrow_one: '{{total}} product is off until tomorrow',
-      unavailable_until_tomorrow_other: '{{total}} products are off until tomorrow',
+      unavailable_until_tomorrow_other:
+        '{{total}} products are off until tomorrow',
       unavailable_one: '{{total}} product is off',
       unavailable_other: '{{total}} products are off',
     },
@@ -117,14 +120,16 @@ export const inventory = {
     camera: 'Take a photo',
     library: 'Choose from library',
     remove: 'Remove photo',
-    denied: 'Pickbay doesn’t have access. Allow the camera and photos in your phone’s settings.',
+    denied:
+      'Pickbay doesn’t have access. Allow the camera and photos in your phone’s settings.',
     failed: 'We couldn’t get that photo. Please try again.',
     notSaved: 'The product is saved, but its photo isn’t. {{reason}}',
   },
   deletion: {
     action: 'Delete product',
     title: 'Delete this product?',
-    message: 'Customers will no longer see {{name}}. Orders already placed stay as they are.',
+    message:
+      'Customers will no longer see {{name}}. Orders already placed stay as they are.',
     done: '{{name}} deleted',
   },
 };
@@ -132,7 +137,8 @@ export const inventory = {
 export const inventoryErrors = {
   sku_taken: 'Another product already has this SKU.',
   out_of_stock: 'Add stock before you switch this product on.',
-  stock_changed: 'The stock changed to {{stockCount}} while you were editing. Check your count and save it again.',
+  stock_changed:
+    'The stock changed to {{stockCount}} while you were editing. Check your count and save it again.',
   product_limit_reached: 'A store can have at most {{limit}} products.',
   photo_unreadable: 'Choose a JPEG, PNG or WebP picture.',
   photo_too_large: 'Choose a photo under 15 MB and 50 megapixels.',

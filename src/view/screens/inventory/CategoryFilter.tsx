@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, ChipGroup, Sheet } from '../../../design-system';
 import type { Product } from '../../../shared/api/schema.generated';
-import { suggestCategories, listCategories } from '../../../shared/products/categories';
+import {
+  suggestCategories,
+  listCategories,
+} from '../../../shared/products/categories';
 import { SearchField } from '../../elements/SearchField';
 
 const MAX_OPTION_COUNT = 30;
@@ -33,19 +36,38 @@ export function CategoryFilter(props: CategoryFilterProps) {
   );
 }
 
-function CategorySheet({ products, category, onChange, onClose }: CategoryFilterProps & { onClose: () => void }) {
+function CategorySheet({
+  products,
+  category,
+  onChange,
+  onClose,
+}: CategoryFilterProps & { onClose: () => void }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const categories = useMemo(() => listCategories(products), [products]);
-  const options = suggestCategories(categories, searchText, MAX_OPTION_COUNT).map(name => ({ value: name, label: name }));
+  const options = suggestCategories(
+    categories,
+    searchText,
+    MAX_OPTION_COUNT,
+  ).map(name => ({ value: name, label: name }));
   return (
     <Sheet title={t('inventory.filters.category')} onClose={onClose}>
       {categories.length > MAX_OPTION_COUNT && (
-        <SearchField label={t('inventory.filters.searchCategories', { count: categories.length })} value={searchText} onChangeText={setSearchText} />
+        <SearchField
+          label={t('inventory.filters.searchCategories')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       )}
       <ChipGroup
         accessibilityLabel={t('inventory.filters.category')}
-        options={[{ value: ALL_CATEGORIES, label: t('inventory.filters.allCategories') }, ...options]}
+        options={[
+          {
+            value: ALL_CATEGORIES,
+            label: t('inventory.filters.allCategories'),
+          },
+          ...options,
+        ]}
         value={category ?? ALL_CATEGORIES}
         onChange={value => {
           onChange(value === ALL_CATEGORIES ? null : value);

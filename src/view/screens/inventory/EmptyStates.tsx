@@ -20,23 +20,58 @@ export function NoProducts() {
       message={t('inventory.empty.message')}
       action={
         <Column gap="sm">
-          <ActionButton icon={Plus} label={t('inventory.empty.add')} onPress={() => navigation.navigate('ProductForm')} />
-          <ActionButton variant="secondary" label={t('inventory.empty.import')} onPress={() => navigation.navigate('ProductImport')} />
+          <ActionButton
+            icon={Plus}
+            label={t('inventory.empty.add')}
+            onPress={() => navigation.navigate('ProductForm')}
+          />
+          <ActionButton
+            variant="secondary"
+            label={t('inventory.empty.import')}
+            onPress={() => navigation.navigate('ProductImport')}
+          />
         </Column>
       }
     />
   );
 }
 
-export function NoMatches({ filter, onClear }: { filter: InventoryFilter; onClear: () => void }) {
+export function NoMatches({
+  filter,
+  onClear,
+}: {
+  filter: InventoryFilter;
+  onClear: () => void;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const searchText = filter.searchText.trim();
-  const clearButton = <Button variant="secondary" label={t('inventory.noMatch.clear')} onPress={onClear} />;
-  if (filter.stock === 'outOfStock' && searchText === '' && filter.category === null) {
-    return <EmptyState icon={PackageCheck} tone="success" title={t('inventory.fullyStocked.title')} message={t('inventory.fullyStocked.message')} action={clearButton} />;
+  const clearButton = (
+    <Button
+      variant="secondary"
+      label={t('inventory.noMatch.clear')}
+      onPress={onClear}
+    />
+  );
+  if (
+    filter.stock === 'outOfStock' &&
+    searchText === '' &&
+    filter.category === null
+  ) {
+    return (
+      <EmptyState
+        icon={PackageCheck}
+        tone="success"
+        title={t('inventory.fullyStocked.title')}
+        message={t('inventory.fullyStocked.message')}
+        action={clearButton}
+      />
+    );
   }
-  const isUnknownBarcode = filter.stock === 'all' && filter.category === null && BARCODE_PATTERN.test(searchText);
+  const isUnknownBarcode =
+    filter.stock === 'all' &&
+    filter.category === null &&
+    BARCODE_PATTERN.test(searchText);
   return (
     <EmptyState
       icon={SearchX}
@@ -45,7 +80,12 @@ export function NoMatches({ filter, onClear }: { filter: InventoryFilter; onClea
       action={
         <Column gap="sm">
           {isUnknownBarcode && (
-            <ActionButton label={t('inventory.noMatch.addWithBarcode')} onPress={() => navigation.navigate('ProductForm', { barcode: searchText })} />
+            <ActionButton
+              label={t('inventory.noMatch.addWithBarcode')}
+              onPress={() =>
+                navigation.navigate('ProductForm', { barcode: searchText })
+              }
+            />
           )}
           {clearButton}
         </Column>

@@ -2,7 +2,11 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Row, type ScreenHeaderProps } from '../../../design-system';
+import {
+  IconButton,
+  Row,
+  type ScreenHeaderProps,
+} from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useProducts } from '../../../hooks/useProducts';
@@ -30,17 +34,42 @@ export function InventoryScreen({ navigation }: TabScreenProps<'Inventory'>) {
 
   const header: ScreenHeaderProps = selectedIds
     ? {
-        title: t('inventory.selection.title', { count: selectedIds.size, total: formatNumber(selectedIds.size) }),
+        title: t('inventory.selection.title', {
+          count: selectedIds.size,
+          total: formatNumber(selectedIds.size),
+        }),
         subtitle: t('inventory.selection.hint'),
-        actions: <IconButton icon={X} accessibilityLabel={t('inventory.selection.cancel')} onPress={stopSelecting} />,
+        actions: (
+          <IconButton
+            icon={X}
+            accessibilityLabel={t('inventory.selection.cancel')}
+            onPress={stopSelecting}
+          />
+        ),
       }
     : {
         title: t('inventory.title'),
-        subtitle: query.data && t('inventory.productCount', { count: products.length, total: formatNumber(products.length) }),
+        subtitle:
+          query.data &&
+          t('inventory.productCount', {
+            count: products.length,
+            total: formatNumber(products.length),
+          }),
         actions: (
           <>
-            <IconButton icon={FileUp} accessibilityLabel={t('inventory.importProducts')} isDisabled={isOffline} onPress={() => navigation.navigate('ProductImport')} />
-            <IconButton variant="primary" icon={Plus} accessibilityLabel={t('inventory.addProduct')} isDisabled={isOffline} onPress={() => navigation.navigate('ProductForm')} />
+            <IconButton
+              icon={FileUp}
+              accessibilityLabel={t('inventory.importProducts')}
+              isDisabled={isOffline}
+              onPress={() => navigation.navigate('ProductImport')}
+            />
+            <IconButton
+              variant="primary"
+              icon={Plus}
+              accessibilityLabel={t('inventory.addProduct')}
+              isDisabled={isOffline}
+              onPress={() => navigation.navigate('ProductForm')}
+            />
           </>
         ),
       };
@@ -48,8 +77,23 @@ export function InventoryScreen({ navigation }: TabScreenProps<'Inventory'>) {
   return (
     <Screen
       {...header}
-      toolbar={hasProducts && <InventoryToolbar products={products} filter={filter} onChange={changeFilter} />}
-      footer={selectedIds && <SwitchSelectionButton selectedIds={selectedIds} onSwitched={stopSelecting} />}
+      toolbar={
+        hasProducts && (
+          <InventoryToolbar
+            products={products}
+            filter={filter}
+            onChange={changeFilter}
+          />
+        )
+      }
+      footer={
+        selectedIds && (
+          <SwitchSelectionButton
+            selectedIds={selectedIds}
+            onSwitched={stopSelecting}
+          />
+        )
+      }
     >
       <ProductList
         products={visibleProducts}
@@ -59,14 +103,32 @@ export function InventoryScreen({ navigation }: TabScreenProps<'Inventory'>) {
         header={
           hasProducts ? (
             <Row gap="md" justify="space-between">
-              <CategoryFilter products={products} category={filter.category} onChange={category => changeFilter({ category })} />
-              {visibleProducts.length > 0 && <SelectButton products={visibleProducts} selection={selection} />}
+              <CategoryFilter
+                products={products}
+                category={filter.category}
+                onChange={category => changeFilter({ category })}
+              />
+              {visibleProducts.length > 0 && (
+                <SelectButton
+                  products={visibleProducts}
+                  selection={selection}
+                />
+              )}
             </Row>
           ) : null
         }
         emptyState={
           <QueryContent query={query} skeleton={['rows', 'rows']}>
-            {() => (hasProducts ? <NoMatches filter={filter} onClear={() => changeFilter(NO_FILTER)} /> : <NoProducts />)}
+            {() =>
+              hasProducts ? (
+                <NoMatches
+                  filter={filter}
+                  onClear={() => changeFilter(NO_FILTER)}
+                />
+              ) : (
+                <NoProducts />
+              )
+            }
           </QueryContent>
         }
       />

@@ -16,15 +16,26 @@ interface InventoryToolbarProps {
   onChange: (changes: Partial<InventoryFilter>) => void;
 }
 
-export function InventoryToolbar({ products, filter, onChange }: InventoryToolbarProps) {
+export function InventoryToolbar({
+  products,
+  filter,
+  onChange,
+}: InventoryToolbarProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const navigation = useNavigation();
   const inputRef = useRef<TextInput>(null);
   const [isAwaitingScan, setIsAwaitingScan] = useState(false);
-  const outOfStockCount = useMemo(() => products.filter(product => product.stockCount === 0).length, [products]);
+  const outOfStockCount = useMemo(
+    () => products.filter(product => product.stockCount === 0).length,
+    [products],
+  );
   const outOfStockLabel =
-    outOfStockCount > 0 ? t('inventory.filters.outOfStockWithCount', { total: formatNumber(outOfStockCount) }) : t('inventory.filters.outOfStock');
+    outOfStockCount > 0
+      ? t('inventory.filters.outOfStockWithCount', {
+          total: formatNumber(outOfStockCount),
+        })
+      : t('inventory.filters.outOfStock');
 
   // A handheld scanner acts as a keyboard: it types the code into the focused field, followed by Enter.
   function awaitScan(): void {
@@ -45,12 +56,21 @@ export function InventoryToolbar({ products, filter, onChange }: InventoryToolba
       <SearchField
         ref={inputRef}
         label={t('inventory.search')}
-        placeholder={t(isAwaitingScan ? 'inventory.scanPlaceholder' : 'inventory.search')}
+        placeholder={t(
+          isAwaitingScan ? 'inventory.scanPlaceholder' : 'inventory.search',
+        )}
         value={filter.searchText}
         onChangeText={searchText => onChange({ searchText })}
         onSubmitEditing={event => openProductByCode(event.nativeEvent.text)}
         onBlur={() => setIsAwaitingScan(false)}
-        trailing={<IconButton variant="plain" icon={ScanBarcode} accessibilityLabel={t('inventory.scan')} onPress={awaitScan} />}
+        trailing={
+          <IconButton
+            variant="plain"
+            icon={ScanBarcode}
+            accessibilityLabel={t('inventory.scan')}
+            onPress={awaitScan}
+          />
+        }
       />
       <SegmentedControl<InventoryFilter['stock']>
         options={[

@@ -1,5 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -29,12 +33,22 @@ interface ProductListProps {
   onRefresh: () => unknown;
 }
 
-export function ProductList({ products, filterKey, selection: { selectedIds, toggleId }, header, emptyState, onRefresh }: ProductListProps) {
+export function ProductList({
+  products,
+  filterKey,
+  selection: { selectedIds, toggleId },
+  header,
+  emptyState,
+  onRefresh,
+}: ProductListProps) {
   const navigation = useNavigation();
   const actions = useProductActions();
   const listRef = useRef<FlashListRef<Product>>(null);
   const lastIndex = products.length - 1;
-  const openProduct = useCallback((productId: string) => navigation.navigate('ProductForm', { productId }), [navigation]);
+  const openProduct = useCallback(
+    (productId: string) => navigation.navigate('ProductForm', { productId }),
+    [navigation],
+  );
   const renderProduct = useCallback<ListRenderItem<Product>>(
     ({ item, index }) => (
       <ProductListItem

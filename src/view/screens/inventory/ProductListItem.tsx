@@ -2,7 +2,19 @@ import { useRecyclingState } from '@shopify/flash-list';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CheckMark, Column, Divider, RADIUS, Row, SPACING, Switch, Text, Touchable, useLayout, useTheme } from '../../../design-system';
+import {
+  CheckMark,
+  Column,
+  Divider,
+  RADIUS,
+  Row,
+  SPACING,
+  Switch,
+  Text,
+  Touchable,
+  useLayout,
+  useTheme,
+} from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import type { Product } from '../../../shared/api/schema.generated';
@@ -23,13 +35,26 @@ interface ProductListItemProps {
 }
 
 /** One row of the list. The first and last rows round off the card that all rows form. */
-export const ProductListItem = memo(function ProductRow({ product, isFirst, isLast, isSelected, actions, onOpen, onToggleSelection }: ProductListItemProps) {
+export const ProductListItem = memo(function ProductRow({
+  product,
+  isFirst,
+  isLast,
+  isSelected,
+  actions,
+  onOpen,
+  onToggleSelection,
+}: ProductListItemProps) {
   const { colors } = useTheme();
   const isSelecting = isSelected !== undefined;
   return (
     <View
       testID="product-row"
-      style={[styles.card, isFirst && styles.first, isLast && styles.last, { backgroundColor: colors.card, borderColor: colors.border }]}
+      style={[
+        styles.card,
+        isFirst && styles.first,
+        isLast && styles.last,
+        { backgroundColor: colors.card, borderColor: colors.border },
+      ]}
     >
       {!isFirst && <Divider />}
       <Row gap="sm">
@@ -43,7 +68,9 @@ export const ProductListItem = memo(function ProductRow({ product, isFirst, isLa
           <ProductSummary product={product} />
           {isSelecting && <CheckMark isChecked={isSelected} />}
         </Touchable>
-        {!isSelecting && <ProductControls product={product} actions={actions} />}
+        {!isSelecting && (
+          <ProductControls product={product} actions={actions} />
+        )}
       </Row>
     </View>
   );
@@ -58,22 +85,41 @@ function ProductSummary({ product }: { product: Product }) {
     <>
       <ProductThumbnail product={product} size={isCompact ? 32 : undefined} />
       <Column fill>
-        <Text variant="rowTitle" numberOfLines={isCompact ? 3 : 2}>{product.name}</Text>
+        <Text variant="rowTitle" numberOfLines={isCompact ? 3 : 2}>
+          {product.name}
+        </Text>
         <Text variant="caption" color="textTertiary" numberOfLines={1}>
-          {t('inventory.row.details', { price: formatMoney(product.priceMinor), sku: product.sku })}
+          {t('inventory.row.details', {
+            price: formatMoney(product.priceMinor),
+            sku: product.sku,
+          })}
         </Text>
         {status !== 'onSale' && (
-          <Text variant="captionBold" color={status === 'outOfStock' ? 'danger' : 'warning'}>{t(`inventory.status.${status}`)}</Text>
+          <Text
+            variant="captionBold"
+            color={status === 'outOfStock' ? 'danger' : 'warning'}
+          >
+            {t(`inventory.status.${status}`)}
+          </Text>
         )}
       </Column>
     </>
   );
 }
 
-function ProductControls({ product, actions }: { product: Product; actions: ProductActions }) {
+function ProductControls({
+  product,
+  actions,
+}: {
+  product: Product;
+  actions: ProductActions;
+}) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const [pendingValue, setPendingValue] = useRecyclingState<boolean | null>(null, [product.id]);
+  const [pendingValue, setPendingValue] = useRecyclingState<boolean | null>(
+    null,
+    [product.id],
+  );
 
   async function switchProduct(available: boolean): Promise<void> {
     setPendingValue(available);
@@ -83,11 +129,20 @@ function ProductControls({ product, actions }: { product: Product; actions: Prod
 
   return (
     <>
-      <StockField key={product.id} product={product} isDisabled={isOffline} onSave={actions.saveStockCount} />
+      <StockField
+        key={product.id}
+        product={product}
+        isDisabled={isOffline}
+        onSave={actions.saveStockCount}
+      />
       <Switch
-        accessibilityLabel={t('inventory.row.available', { name: product.name })}
+        accessibilityLabel={t('inventory.row.available', {
+          name: product.name,
+        })}
         value={pendingValue ?? product.available}
-        isDisabled={isOffline || product.stockCount === 0 || pendingValue !== null}
+        isDisabled={
+          isOffline || product.stockCount === 0 || pendingValue !== null
+        }
         onChange={switchProduct}
       />
     </>
@@ -96,7 +151,22 @@ function ProductControls({ product, actions }: { product: Product; actions: Prod
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, borderLeftWidth: 1, borderRightWidth: 1 },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 66, paddingVertical: SPACING.sm },
+  first: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 66,
+    paddingVertical: SPACING.sm,
+  },
 });

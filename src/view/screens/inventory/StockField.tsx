@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
-import { FONT_FAMILY, RADIUS, SIZE, SPACING, useTheme } from '../../../design-system';
+import {
+  FONT_FAMILY,
+  RADIUS,
+  SIZE,
+  SPACING,
+  useTheme,
+} from '../../../design-system';
 import type { Product } from '../../../shared/api/schema.generated';
 import type { ProductActions } from './useProductActions';
 
@@ -20,10 +26,17 @@ export function StockField({ product, isDisabled, onSave }: StockFieldProps) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const [draft, setDraft] = useState<{ text: string; original: Product } | null>(null);
+  const [draft, setDraft] = useState<{
+    text: string;
+    original: Product;
+  } | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const text = draft?.text ?? String(product.stockCount);
-  const width = Math.max(MIN_WIDTH, text.length * DIGIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) + SPACING.lg);
+  const width = Math.max(
+    MIN_WIDTH,
+    text.length * DIGIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) +
+      SPACING.lg,
+  );
 
   async function saveDraft(): Promise<void> {
     if (draft && draft.text !== '') {
@@ -40,8 +53,12 @@ export function StockField({ product, isDisabled, onSave }: StockFieldProps) {
       aria-busy={isSaving}
       value={text}
       readOnly={isDisabled || isSaving}
-      onFocus={() => !isDisabled && !isSaving && setDraft({ text, original: product })}
-      onChangeText={newText => setDraft({ text: newText, original: draft?.original ?? product })}
+      onFocus={() =>
+        !isDisabled && !isSaving && setDraft({ text, original: product })
+      }
+      onChangeText={newText =>
+        setDraft({ text: newText, original: draft?.original ?? product })
+      }
       onBlur={() => !isSaving && saveDraft()}
       inputMode="numeric"
       enterKeyHint="done"
@@ -52,7 +69,8 @@ export function StockField({ product, isDisabled, onSave }: StockFieldProps) {
         styles.input,
         {
           width,
-          color: isDisabled || isSaving ? colors.textTertiary : colors.textPrimary,
+          color:
+            isDisabled || isSaving ? colors.textTertiary : colors.textPrimary,
           backgroundColor: colors.inset,
           borderColor: draft ? colors.link : colors.border,
         },

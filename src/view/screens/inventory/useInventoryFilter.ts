@@ -8,11 +8,22 @@ export interface InventoryFilter {
   category: string | null;
 }
 
-export const NO_FILTER: InventoryFilter = { searchText: '', stock: 'all', category: null };
+export const NO_FILTER: InventoryFilter = {
+  searchText: '',
+  stock: 'all',
+  category: null,
+};
 
-function matchesFilter(product: Product, stock: InventoryFilter['stock'], category: string | null): boolean {
+function matchesFilter(
+  product: Product,
+  stock: InventoryFilter['stock'],
+  category: string | null,
+): boolean {
   const productStock = product.stockCount > 0 ? 'inStock' : 'outOfStock';
-  return (stock === 'all' || stock === productStock) && (category === null || product.category === category);
+  return (
+    (stock === 'all' || stock === productStock) &&
+    (category === null || product.category === category)
+  );
 }
 
 /** Holds the search text and filters, and returns the products that pass them. */
@@ -20,7 +31,11 @@ export function useInventoryFilter() {
   const [filter, setFilter] = useState(NO_FILTER);
   const { searchText, stock, category } = filter;
   const matches = useProductSearch(searchText).data;
-  const visibleProducts = useMemo(() => matches?.filter(product => matchesFilter(product, stock, category)), [matches, stock, category]);
-  const changeFilter = (changes: Partial<InventoryFilter>) => setFilter(current => ({ ...current, ...changes }));
+  const visibleProducts = useMemo(
+    () => matches?.filter(product => matchesFilter(product, stock, category)),
+    [matches, stock, category],
+  );
+  const changeFilter = (changes: Partial<InventoryFilter>) =>
+    setFilter(current => ({ ...current, ...changes }));
   return { filter, changeFilter, visibleProducts };
 }

@@ -5,7 +5,10 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useSetAvailability } from '../../../hooks/useSetAvailability';
 import type { Product } from '../../../shared/api/schema.generated';
-import { MAX_STOCK_COUNT, parseStockCount } from '../../../shared/products/productInput';
+import {
+  MAX_STOCK_COUNT,
+  parseStockCount,
+} from '../../../shared/products/productInput';
 import { getProductStatus } from '../../../shared/products/productStatus';
 import { useUpdateProductMutation } from '../../../shared/redux/productsApi';
 
@@ -30,7 +33,11 @@ export function useProductActions(): ProductActions {
         await updateProduct({ productId: id, available }).unwrap();
         if (!available) {
           showToast(t('inventory.availability.turnedOff', { name }), {
-            action: { label: t('inventory.availability.untilTomorrow'), onPress: () => setAvailability([id], 'unavailable_until_tomorrow') },
+            action: {
+              label: t('inventory.availability.untilTomorrow'),
+              onPress: () =>
+                setAvailability([id], 'unavailable_until_tomorrow'),
+            },
           });
         }
       });
@@ -40,20 +47,36 @@ export function useProductActions(): ProductActions {
       const { name, stockCount } = product;
       if (getProductStatus(product) === 'off') {
         showToast(t('inventory.stock.savedButOff', { name }), {
-          action: { label: t('inventory.stock.switchOn'), onPress: () => switchProduct(product, true) },
+          action: {
+            label: t('inventory.stock.switchOn'),
+            onPress: () => switchProduct(product, true),
+          },
         });
       } else {
-        showToast(t('inventory.stock.saved', { name, total: formatNumber(stockCount) }));
+        showToast(
+          t('inventory.stock.saved', { name, total: formatNumber(stockCount) }),
+        );
       }
     }
 
     async function saveStockCount(product: Product, text: string) {
       const stockCount = parseStockCount(text);
       if (stockCount === null) {
-        showToast(t('inventory.stock.invalid', { limit: formatNumber(MAX_STOCK_COUNT) }), { tone: 'error' });
+        showToast(
+          t('inventory.stock.invalid', {
+            limit: formatNumber(MAX_STOCK_COUNT),
+          }),
+          { tone: 'error' },
+        );
       } else if (stockCount !== product.stockCount) {
-        const update = { productId: product.id, stockCount, expectedStockCount: product.stockCount };
-        await runAction(async () => reportSavedStock(await updateProduct(update).unwrap()));
+        const update = {
+          productId: product.id,
+          stockCount,
+          expectedStockCount: product.stockCount,
+        };
+        await runAction(async () =>
+          reportSavedStock(await updateProduct(update).unwrap()),
+        );
       }
     }
 

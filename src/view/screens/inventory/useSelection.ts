@@ -6,7 +6,9 @@ export type Selection = ReturnType<typeof useSelection>;
 
 /** Holds the selected IDs, which are null outside selection mode. Android's Back button leaves that mode. */
 export function useSelection() {
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(
+    null,
+  );
   const isSelecting = selectedIds !== null;
   const stopSelecting = useCallback(() => setSelectedIds(null), []);
   const toggleId = useCallback(
@@ -21,10 +23,13 @@ export function useSelection() {
   useFocusEffect(
     useCallback(() => {
       if (isSelecting) {
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-          stopSelecting();
-          return true;
-        });
+        const subscription = BackHandler.addEventListener(
+          'hardwareBackPress',
+          () => {
+            stopSelecting();
+            return true;
+          },
+        );
         return () => subscription.remove();
       }
     }, [isSelecting, stopSelecting]),

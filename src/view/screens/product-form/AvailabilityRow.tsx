@@ -19,7 +19,14 @@ export function AvailabilityRow({ product }: { product: Product }) {
         isDisabled={isOffline}
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && <AvailabilitySheet productIds={[product.id]} subtitle={product.name} onSwitched={closeSheet} onClose={closeSheet} />}
+      {isSheetOpen && (
+        <AvailabilitySheet
+          productIds={[product.id]}
+          subtitle={product.name}
+          onSwitched={closeSheet}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

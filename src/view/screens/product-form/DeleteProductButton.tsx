@@ -7,21 +7,35 @@ import { useRunAction } from '../../../hooks/useRunAction';
 import type { Product } from '../../../shared/api/schema.generated';
 import { useDeleteProductMutation } from '../../../shared/redux/productsApi';
 
-export function DeleteProductButton({ product: { id, name }, onDeleted }: { product: Product; onDeleted: () => void }) {
+export function DeleteProductButton({
+  product: { id, name },
+  onDeleted,
+}: {
+  product: Product;
+  onDeleted: () => void;
+}) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const runAction = useRunAction();
   const [deleteProduct, { isLoading }] = useDeleteProductMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const confirmDeletion = () =>
-    runAction(async () => {
-      await deleteProduct(id).unwrap();
-      setIsConfirming(false);
-      onDeleted();
-    }, t('inventory.deletion.done', { name }));
+    runAction(
+      async () => {
+        await deleteProduct(id).unwrap();
+        setIsConfirming(false);
+        onDeleted();
+      },
+      t('inventory.deletion.done', { name }),
+    );
   return (
     <>
-      <IconButton icon={Trash} accessibilityLabel={t('inventory.deletion.action')} isDisabled={isOffline} onPress={() => setIsConfirming(true)} />
+      <IconButton
+        icon={Trash}
+        accessibilityLabel={t('inventory.deletion.action')}
+        isDisabled={isOffline}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmationSheet
           title={t('inventory.deletion.title')}

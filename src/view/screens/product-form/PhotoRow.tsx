@@ -4,7 +4,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import { IconTile, ListCard, ListRow, RADIUS, Sheet, useToast } from '../../../design-system';
+import {
+  IconTile,
+  ListCard,
+  ListRow,
+  RADIUS,
+  Sheet,
+  useToast,
+} from '../../../design-system';
 import { useServices } from '../../../hooks/useServices';
 import type { Product } from '../../../shared/api/schema.generated';
 import type { ImageSource } from '../../../shared/services/ImagePicker';
@@ -21,9 +28,15 @@ interface PhotoRowProps {
 
 function PhotoPreview({ product, change }: Omit<PhotoRowProps, 'onChange'>) {
   if (change) {
-    return <Image source={{ uri: change.uri }} style={styles.preview} aria-hidden />;
+    return (
+      <Image source={{ uri: change.uri }} style={styles.preview} aria-hidden />
+    );
   }
-  return product?.photoId && change === undefined ? <ProductThumbnail product={product} size={PREVIEW_SIZE} /> : <IconTile icon={Camera} size={PREVIEW_SIZE} />;
+  return product?.photoId && change === undefined ? (
+    <ProductThumbnail product={product} size={PREVIEW_SIZE} />
+  ) : (
+    <IconTile icon={Camera} size={PREVIEW_SIZE} />
+  );
 }
 
 /** Chooses or removes the photo. Nothing is uploaded until the form is saved. */
@@ -58,11 +71,30 @@ export function PhotoRow({ product, change, onChange }: PhotoRowProps) {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet title={t('inventory.photo.title')} onClose={() => setIsSheetOpen(false)}>
+        <Sheet
+          title={t('inventory.photo.title')}
+          onClose={() => setIsSheetOpen(false)}
+        >
           <ListCard>
-            <ListRow title={t('inventory.photo.camera')} leading={<IconTile icon={Camera} />} onPress={() => pickImage('camera')} />
-            <ListRow title={t('inventory.photo.library')} leading={<IconTile icon={Images} />} onPress={() => pickImage('library')} />
-            {hasPhoto && <ListRow title={t('inventory.photo.remove')} titleColor="danger" leading={<IconTile icon={Trash} tone="danger" />} trailing={null} onPress={removePhoto} />}
+            <ListRow
+              title={t('inventory.photo.camera')}
+              leading={<IconTile icon={Camera} />}
+              onPress={() => pickImage('camera')}
+            />
+            <ListRow
+              title={t('inventory.photo.library')}
+              leading={<IconTile icon={Images} />}
+              onPress={() => pickImage('library')}
+            />
+            {hasPhoto && (
+              <ListRow
+                title={t('inventory.photo.remove')}
+                titleColor="danger"
+                leading={<IconTile icon={Trash} tone="danger" />}
+                trailing={null}
+                onPress={removePhoto}
+              />
+            )}
           </ListCard>
         </Sheet>
       )}
@@ -71,5 +103,9 @@ export function PhotoRow({ product, change, onChange }: PhotoRowProps) {
 }
 
 const styles = StyleSheet.create({
-  preview: { width: PREVIEW_SIZE, height: PREVIEW_SIZE, borderRadius: RADIUS.tile },
+  preview: {
+    width: PREVIEW_SIZE,
+    height: PREVIEW_SIZE,
+    borderRadius: RADIUS.tile,
+  },
 });

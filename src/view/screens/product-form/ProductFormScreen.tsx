@@ -18,8 +18,14 @@ import { PhotoRow } from './PhotoRow';
 import { ProductFields } from './ProductFields';
 import { useProductForm } from './useProductForm';
 
-export function ProductFormScreen({ route: { params } }: ScreenProps<'ProductForm'>) {
-  return params?.productId ? <ExistingProduct key={params.productId} productId={params.productId} /> : <ProductForm initialBarcode={params?.barcode} />;
+export function ProductFormScreen({
+  route: { params },
+}: ScreenProps<'ProductForm'>) {
+  return params?.productId ? (
+    <ExistingProduct key={params.productId} productId={params.productId} />
+  ) : (
+    <ProductForm initialBarcode={params?.barcode} />
+  );
 }
 
 function ExistingProduct({ productId }: { productId: string }) {
@@ -38,7 +44,13 @@ function ExistingProduct({ productId }: { productId: string }) {
   return (
     <Screen title={t('inventory.form.editTitle')} onBack={goBack}>
       <ScrollContent>
-        <QueryContent query={{ ...query, data: query.isFetching || query.error ? undefined : query.data }} skeleton={['card', 'rows']}>
+        <QueryContent
+          query={{
+            ...query,
+            data: query.isFetching || query.error ? undefined : query.data,
+          }}
+          skeleton={['card', 'rows']}
+        >
           {() => (
             <EmptyState
               icon={PackageX}
@@ -53,12 +65,19 @@ function ExistingProduct({ productId }: { productId: string }) {
   );
 }
 
-function ProductForm({ product, initialBarcode }: { product?: Product; initialBarcode?: string }) {
+function ProductForm({
+  product,
+  initialBarcode,
+}: {
+  product?: Product;
+  initialBarcode?: string;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isFinished, setIsFinished] = useState(false);
   const finishEditing = () => setIsFinished(true);
-  const { form, submitForm, isSaving, isNew, photoChange, setPhotoChange } = useProductForm({ product, initialBarcode, onSaved: finishEditing });
+  const { form, submitForm, isSaving, isNew, photoChange, setPhotoChange } =
+    useProductForm({ product, initialBarcode, onSaved: finishEditing });
   const { isDirty, errors } = form.formState;
 
   // Leaving from an effect lets DiscardChangesGuard see first that nothing is unsaved.
@@ -72,22 +91,37 @@ function ProductForm({ product, initialBarcode }: { product?: Product; initialBa
     <Screen
       title={t(isNew ? 'inventory.addProduct' : 'inventory.form.editTitle')}
       onBack={navigation.goBack}
-      actions={product && <DeleteProductButton product={product} onDeleted={finishEditing} />}
+      actions={
+        product && (
+          <DeleteProductButton product={product} onDeleted={finishEditing} />
+        )
+      }
       footer={
         <>
           <FormErrorBanner message={errors.root?.message} />
-          <ActionButton size="lg" label={t(isNew ? 'inventory.addProduct' : 'common.save')} isLoading={isSaving} onPress={submitForm} />
+          <ActionButton
+            size="lg"
+            label={t(isNew ? 'inventory.addProduct' : 'common.save')}
+            isLoading={isSaving}
+            onPress={submitForm}
+          />
         </>
       }
     >
       <FormContent>
         <ListCard>
-          <PhotoRow product={product} change={photoChange} onChange={setPhotoChange} />
+          <PhotoRow
+            product={product}
+            change={photoChange}
+            onChange={setPhotoChange}
+          />
           {product && <AvailabilityRow product={product} />}
         </ListCard>
         <ProductFields form={form} />
       </FormContent>
-      <DiscardChangesGuard hasChanges={!isFinished && (isDirty || photoChange !== undefined)} />
+      <DiscardChangesGuard
+        hasChanges={!isFinished && (isDirty || photoChange !== undefined)}
+      />
     </Screen>
   );
 }

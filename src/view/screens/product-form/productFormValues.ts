@@ -1,5 +1,12 @@
-import type { NewProduct, Product, ProductUpdate } from '../../../shared/api/schema.generated';
-import { formatPriceInput, parsePrice } from '../../../shared/products/productInput';
+import type {
+  NewProduct,
+  Product,
+  ProductUpdate,
+} from '../../../shared/api/schema.generated';
+import {
+  formatPriceInput,
+  parsePrice,
+} from '../../../shared/products/productInput';
 import type { PickedImage } from '../../../shared/services/ImagePicker';
 
 export interface ProductFormValues {
@@ -15,23 +22,52 @@ export interface ProductFormValues {
 /** A new image, null to remove the photo, or undefined to keep it. */
 export type PhotoChange = PickedImage | null | undefined;
 
-export function createFormValues(product: Partial<Product>, digits: number): ProductFormValues {
-  const { name = '', sku = '', category = '', barcode = '', aisle = '', priceMinor, stockCount } = product;
+export function createFormValues(
+  product: Partial<Product>,
+  digits: number,
+): ProductFormValues {
+  const {
+    name = '',
+    sku = '',
+    category = '',
+    barcode = '',
+    aisle = '',
+    priceMinor,
+    stockCount,
+  } = product;
   return {
-    name, sku, category, barcode, aisle,
+    name,
+    sku,
+    category,
+    barcode,
+    aisle,
     price: priceMinor === undefined ? '' : formatPriceInput(priceMinor, digits),
     stockCount: stockCount?.toString() ?? '',
   };
 }
 
 /** `values` must have passed the form's validation. */
-export function createNewProduct({ price, stockCount, ...text }: ProductFormValues, digits: number): NewProduct {
-  return { ...text, priceMinor: Number(parsePrice(price, digits)), stockCount: Number(stockCount) };
+export function createNewProduct(
+  { price, stockCount, ...text }: ProductFormValues,
+  digits: number,
+): NewProduct {
+  return {
+    ...text,
+    priceMinor: Number(parsePrice(price, digits)),
+    stockCount: Number(stockCount),
+  };
 }
 
 /** Returns only the fields that differ from `original`, so that a save overwrites nobody else's change. */
-export function createProductUpdate(edited: NewProduct, original: NewProduct): ProductUpdate {
-  const changedEntries = Object.entries(edited).filter(([field, value]) => value !== (original[field as keyof NewProduct] ?? ''));
+export function createProductUpdate(
+  edited: NewProduct,
+  original: NewProduct,
+): ProductUpdate {
+  const changedEntries = Object.entries(edited).filter(
+    ([field, value]) => value !== (original[field as keyof NewProduct] ?? ''),
+  );
   const update: ProductUpdate = Object.fromEntries(changedEntries);
-  return update.stockCount === undefined ? update : { ...update, expectedStockCount: original.stockCount };
+  return update.stockCount === undefined
+    ? update
+    : { ...update, expectedStockCount: original.stockCount };
 }
