@@ -34,7 +34,7 @@
 }
 
 html {
-  font: 100%/1.45 'DM Sans', system-ui, sans-serif;
+  font: 100%/1.45 'DM Sans', -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
 }
 
 body {
@@ -116,7 +116,15 @@ input[aria-invalid='true'] {
 input:focus-visible,
 button:focus-visible {
   outline: 2px solid var(--link);
-  outline-offset: 2px;
+  outline-offset: -1px;
+}
+
+input[aria-invalid='true']:focus-visible {
+  outline-color: var(--danger);
+}
+
+.hint:has(+ .error:not(:empty)) {
+  display: none;
 }
 
 button,

@@ -34,6 +34,7 @@ export function MemberForm({
   });
   const { control, formState } = form;
   const role = useWatch({ control, name: 'role' });
+  const isEmailEdited = formState.dirtyFields.email === true;
   const roleOptions = [
     { value: 'picker', label: t('common.roles.picker') },
     { value: 'driver', label: t('common.roles.driver') },
@@ -41,7 +42,7 @@ export function MemberForm({
 
   const submitForm = form.handleSubmit(async values => {
     try {
-      await saveMember(values);
+      await saveMember(values, isEmailEdited);
     } catch (error) {
       showFormErrors(form, error);
     }

@@ -13,20 +13,23 @@ export interface MemberFormValues {
   email: string;
 }
 
-/** Returns a function that updates the member with `memberId`, or adds one if it is undefined. */
+/**
+ * Returns a function that updates the member with `memberId`, or adds one if it is undefined.
+ * An untouched email is not sent, because a stale one would undo another device's edit and sign the picker out.
+ */
 export function useSaveMember(
   memberId: string | undefined,
-): (values: MemberFormValues) => Promise<void> {
+): (values: MemberFormValues, isEmailEdited: boolean) => Promise<void> {
   const { t } = useTranslation();
   const showToast = useToast();
   const [createMember] = useCreateMemberMutation();
   const [updateMember] = useUpdateMemberMutation();
 
-  return async ({ role, name, phone, email }) => {
+  return async ({ role, name, phone, email }, isEmailEdited) => {
     const details = {
       name,
       phone,
-      email: role === 'picker' ? email : undefined,
+      email: role === 'picker' && isEmailEdited ? email : undefined,
     };
     if (memberId) {
       await updateMember({ memberId, ...details }).unwrap();
