@@ -8,6 +8,7 @@ import { createFakeListCache } from './FakeListCache';
 import { FakePowerService } from './FakePowerService';
 import { FakePushService } from './FakePushService';
 import { fakeImagePicker } from './fakeImagePicker';
+import { fakeTextSharing } from './fakeTextSharing';
 import {
   createFakePreferenceStorage,
   createFakeTokenStorage,
@@ -30,6 +31,7 @@ export function createFakeServices(
     power: new FakePowerService(),
     push: new FakePushService(),
     preferences: createFakePreferenceStorage(backend),
+    textSharing: fakeTextSharing,
     tokenStorage: createFakeTokenStorage(backend),
   };
 }

@@ -2360,8 +2360,10 @@ components:
           description: The lower of its own price and the line's.
     OrderChangeKind:
       type: string
+      description: A picker's unavailable line is item_unavailable. A retailer's, or one that a retailer confirms, is item_removed.
       enum:
         - item_unavailable
+        - item_removed
         - item_short
         - item_substituted
         - item_restored

@@ -10,6 +10,7 @@ import { NotifeePushService } from './NotifeePushService';
 import { RealmListCache } from './RealmListCache';
 import { nativeImagePicker } from './nativeImagePicker';
 import { RealmPreferenceStorage } from './RealmPreferenceStorage';
+import { systemTextSharing } from './systemTextSharing';
 
 export function createDeviceServices(apiUrl: string): DeviceServices {
   const preferences = new RealmPreferenceStorage();
@@ -24,6 +25,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     power: new NativePowerService(),
     push: new NotifeePushService(preferences),
     preferences,
+    textSharing: systemTextSharing,
     tokenStorage: new EncryptedTokenStorage(preferences),
   };
 }

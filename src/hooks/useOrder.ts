@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toApiError } from '../shared/api/ApiError';
 import type { Order, TransitionRequest } from '../shared/api/schema.generated';
@@ -7,6 +8,10 @@ import {
   useGetOrderQuery,
   useTransitionOrderMutation,
 } from '../shared/redux/ordersApi';
+import {
+  applyPendingPicks,
+  selectPendingPicks,
+} from '../shared/redux/pendingPicksSlice';
 import { useRunAction } from './useRunAction';
 
 /** Returns the order at once from any cached list, while its own request is running. */
@@ -15,10 +20,15 @@ export function useOrder(orderId: string) {
   const newestOrder = useAppSelector(state =>
     selectNewestOrder(state, orderId),
   );
+  const pendingPicks = useAppSelector(selectPendingPicks);
+  const order = useMemo(
+    () => newestOrder && applyPendingPicks(newestOrder, pendingPicks),
+    [newestOrder, pendingPicks],
+  );
   const isGone =
     error !== undefined && [404, 422].includes(toApiError(error).status);
   return {
-    data: isGone ? undefined : newestOrder,
+    data: isGone ? undefined : order,
     error,
     isFetching,
     refetch,

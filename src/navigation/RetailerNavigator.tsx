@@ -1,3 +1,4 @@
+import { AutomationScreen } from '../view/screens/automation/AutomationScreen';
 import { OrderDetailScreen } from '../view/screens/order-detail/OrderDetailScreen';
 import { OrderHistoryScreen } from '../view/screens/orders/OrderHistoryScreen';
 import { MemberFormScreen } from '../view/screens/team/MemberFormScreen';
@@ -5,6 +6,7 @@ import { TransactionsScreen } from '../view/screens/wallet/TransactionsScreen';
 import { ImportRowsScreen } from '../view/screens/product-import/ImportRowsScreen';
 import { ProductImportScreen } from '../view/screens/product-import/ProductImportScreen';
 import { ProductFormScreen } from '../view/screens/product-form/ProductFormScreen';
+import { PickerOrderScreen } from '../view/screens/picker/PickerOrderScreen';
 import { RetailerTabs } from './RetailerTabs';
 import { ACCOUNT_SCREENS, PUBLIC_SCREENS } from './sharedScreens';
 import { Stack, STACK_OPTIONS } from './stack';
@@ -18,6 +20,12 @@ export function RetailerNavigator() {
         component={OrderDetailScreen}
         getId={({ params }) => params.orderId}
       />
+      <Stack.Screen
+        name="OrderPicking"
+        component={PickerOrderScreen}
+        getId={({ params }) => params.orderId}
+      />
+      <Stack.Screen name="Automation" component={AutomationScreen} />
       <Stack.Screen name="OrderHistory" component={OrderHistoryScreen} />
       <Stack.Screen name="MemberForm" component={MemberFormScreen} />
       <Stack.Screen name="Transactions" component={TransactionsScreen} />

@@ -234,7 +234,8 @@ components:
         unitPriceMinor: { type: integer, format: int64, description: The lower of its own price and the line's. }
     OrderChangeKind:
       type: string
-      enum: [item_unavailable, item_short, item_substituted, item_restored, time_extended]
+      description: A picker's unavailable line is item_unavailable. A retailer's, or one that a retailer confirms, is item_removed.
+      enum: [item_unavailable, item_removed, item_short, item_substituted, item_restored, time_extended]
     OrderChange:
       type: object
       description: An item's change holds the line's state after it.

@@ -225,6 +225,7 @@ func TestTimelineRecordsEachChangeButNoTick(t *testing.T) {
 	order := store.createOrder(api.OrderStatusPreparing)
 
 	store.flagFirstLine(order, api.OrderItemUpdate{Unavailable: new(true)})
+	store.adjustFirstLine(order, 0, uuid.Nil)
 	store.adjustFirstLine(order, 2, uuid.Nil)
 	store.adjustFirstLine(order, 2, store.pear)
 	store.flagFirstLine(order, api.OrderItemUpdate{Picked: new(true)})
@@ -234,7 +235,7 @@ func TestTimelineRecordsEachChangeButNoTick(t *testing.T) {
 	for _, change := range store.GetOrder(order.ID).Changes {
 		kinds = append(kinds, change.Kind)
 	}
-	assert.Equal(t, []api.OrderChangeKind{"item_unavailable", "item_short", "item_substituted", "item_restored"}, kinds)
+	assert.Equal(t, []api.OrderChangeKind{"item_unavailable", "item_removed", "item_short", "item_substituted", "item_restored"}, kinds)
 }
 
 func TestChangePastTheLimitIsRefused(t *testing.T) {

@@ -36,14 +36,16 @@ func (e *editor) appendChange(change api.OrderChange) error {
 	return nil
 }
 
-// describeItem returns the change that results in the state of item.
-func describeItem(item *db.OrderItem) api.OrderChange {
+// describeItem returns the change by which caller produced the state of item.
+func describeItem(item *db.OrderItem, caller database.Caller) api.OrderChange {
 	change := api.OrderChange{
 		ItemID: &item.ID, FoundQty: item.FoundQty, SubstituteName: item.SubstituteName, SubstituteQty: item.SubstituteQty,
 	}
 	switch {
-	case item.Unavailable:
+	case item.Unavailable && caller.IsPicker():
 		change.Kind = api.OrderChangeKindItemUnavailable
+	case item.Unavailable:
+		change.Kind = api.OrderChangeKindItemRemoved
 	case item.SubstituteProductID != nil:
 		change.Kind = api.OrderChangeKindItemSubstituted
 	case item.FoundQty != nil:

@@ -66,7 +66,7 @@ func checkItemUpdate(order *record, caller database.Caller, update api.OrderItem
 	return nil
 }
 
-// applyItemUpdate changes and saves item, and records the change if the line now supplies something else.
+// applyItemUpdate changes and saves item, and records a change of its supply or a retailer's confirmation of its removal.
 func (e *editor) applyItemUpdate(ctx context.Context, item *db.OrderItem, update api.OrderItemUpdate) error {
 	previous := *item
 	if update.FoundQty != nil {
@@ -87,13 +87,14 @@ func (e *editor) applyItemUpdate(ctx context.Context, item *db.OrderItem, update
 		}
 	}
 
-	if getSupply(item) == getSupply(&previous) {
+	isRemovalConfirmed := item.Unavailable && update.FoundQty != nil
+	if getSupply(item) == getSupply(&previous) && !isRemovalConfirmed {
 		return nil
 	}
 	if err := e.saveAdjustment(ctx, item); err != nil {
 		return err
 	}
-	return e.appendChange(describeItem(item))
+	return e.appendChange(describeItem(item, e.tx.Caller))
 }
 
 // setItemFlags applies the flags of update. Setting one flag clears the other.

@@ -1,13 +1,17 @@
-import { toApiError } from '../api/ApiError';
+import type { QueryReturnValue } from '@reduxjs/toolkit/query';
+import { toApiError, type ApiError } from '../api/ApiError';
 import type {
   MemberRole,
   Order,
+  OrderExtension,
   OrderItemUpdate,
   OrderPage,
   OrderTab,
   TransitionRequest,
 } from '../api/schema.generated';
+import { SerialQueues } from '../utils/SerialQueues';
 import { baseApi, CURSOR_PAGING } from './baseApi';
+import { pickRequested, pickSettled } from './pendingPicksSlice';
 import { refreshTags } from './refreshTags';
 import type { AppDispatch, AppThunk, RootState } from './store';
 
@@ -24,6 +28,18 @@ const PAGE_SIZES: Partial<Record<OrderTab, number>> = {
   packed: 100,
 };
 const CACHE_LIFETIME_SECONDS = 300;
+
+// An order's item updates and transitions reach the server in the order of the taps.
+const writeQueues = new SerialQueues();
+
+type OrderResult = QueryReturnValue<Order, ApiError, {} | undefined>;
+
+function sendInOrder(
+  orderId: string,
+  sendRequest: () => unknown,
+): Promise<OrderResult> {
+  return writeQueues.enqueueTask(orderId, sendRequest) as Promise<OrderResult>;
+}
 
 /** The lifecycle of a mutation that answers with the changed order. */
 export async function applyOrderMutation(
@@ -71,11 +87,14 @@ export const ordersApi = baseApi.injectEndpoints({
       Order,
       { orderId: string } & TransitionRequest
     >({
-      query: ({ orderId, ...data }) => ({
-        method: 'POST',
-        url: `/orders/${orderId}/transition`,
-        data,
-      }),
+      queryFn: ({ orderId, ...data }, _api, _options, sendQuery) =>
+        sendInOrder(orderId, () =>
+          sendQuery({
+            method: 'POST',
+            url: `/orders/${orderId}/transition`,
+            data,
+          }),
+        ),
       onQueryStarted: applyOrderMutation,
     }),
     assignMember: build.mutation<
@@ -93,9 +112,35 @@ export const ordersApi = baseApi.injectEndpoints({
       Order,
       { orderId: string; itemId: string } & OrderItemUpdate
     >({
-      query: ({ orderId, itemId, ...data }) => ({
-        method: 'PATCH',
-        url: `/orders/${orderId}/items/${itemId}`,
+      queryFn: ({ orderId, itemId, ...data }, _api, _options, sendQuery) =>
+        sendInOrder(orderId, () =>
+          sendQuery({
+            method: 'PATCH',
+            url: `/orders/${orderId}/items/${itemId}`,
+            data,
+          }),
+        ),
+      async onQueryStarted(update, lifecycle): Promise<void> {
+        const { dispatch, requestId } = lifecycle;
+        const { itemId, picked } = update;
+        if (picked !== undefined) {
+          dispatch(pickRequested({ requestId, itemId, picked }));
+        }
+        await applyOrderMutation(update, lifecycle);
+        dispatch(pickSettled(requestId));
+      },
+    }),
+    assignSelfAsPicker: build.mutation<Order, { orderId: string }>({
+      query: ({ orderId }) => ({
+        method: 'PUT',
+        url: `/orders/${orderId}/picker/me`,
+      }),
+      onQueryStarted: applyOrderMutation,
+    }),
+    extendOrder: build.mutation<Order, { orderId: string } & OrderExtension>({
+      query: ({ orderId, ...data }) => ({
+        method: 'POST',
+        url: `/orders/${orderId}/extension`,
         data,
       }),
       onQueryStarted: applyOrderMutation,
@@ -109,6 +154,8 @@ export const {
   useTransitionOrderMutation,
   useAssignMemberMutation,
   useUpdateOrderItemMutation,
+  useAssignSelfAsPickerMutation,
+  useExtendOrderMutation,
 } = ordersApi;
 
 function selectCachedOrder(

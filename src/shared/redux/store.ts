@@ -12,6 +12,7 @@ import { alertsSlice } from './alertsSlice';
 import { baseApi, type ThunkExtra } from './baseApi';
 import { connectionSlice, reachabilityChanged } from './connectionSlice';
 import { createOfflineCacheMiddleware } from './offlineCache';
+import { pendingPicksSlice } from './pendingPicksSlice';
 import { loadPreferences, preferencesSlice } from './preferencesSlice';
 import { accountChanged, sessionSlice } from './sessionSlice';
 
@@ -19,6 +20,7 @@ const rootReducer = combineSlices(
   alertsSlice,
   baseApi,
   connectionSlice,
+  pendingPicksSlice,
   preferencesSlice,
   sessionSlice,
 );

@@ -8,6 +8,7 @@ import type { Network } from './Network';
 import type { PowerService } from './PowerService';
 import type { PreferenceStorage } from './PreferenceStorage';
 import type { PushService } from './PushService';
+import type { TextSharing } from './TextSharing';
 import type { TokenStorage } from './TokenStorage';
 
 /** Everything that an entry point hands to App. */
@@ -22,5 +23,6 @@ export interface DeviceServices {
   power: PowerService;
   push: PushService;
   preferences: PreferenceStorage;
+  textSharing: TextSharing;
   tokenStorage: TokenStorage;
 }

@@ -1,3 +1,4 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -13,6 +14,7 @@ import {
 } from '../../design-system';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRunAction } from '../../hooks/useRunAction';
+import { useSelfPicking } from '../../hooks/useSelfPicking';
 import type {
   MemberRole,
   Order,
@@ -20,10 +22,14 @@ import type {
 } from '../../shared/api/schema.generated';
 import { useAssignMemberMutation } from '../../shared/redux/ordersApi';
 import { useListTeamMembersQuery } from '../../shared/redux/teamApi';
+import { ActionButton } from './ActionButton';
 import { QueryContent } from './QueryContent';
 
 interface AssignmentSheetProps {
-  order: Pick<Order, 'id' | 'number' | 'pickerId' | 'driverId'>;
+  order: Pick<
+    Order,
+    'id' | 'number' | 'status' | 'pickerId' | 'driverId' | 'assignedToCaller'
+  >;
   role: MemberRole;
   onOpenTeam: () => void;
   onClose: () => void;
@@ -41,6 +47,9 @@ export function AssignmentSheet({
   const runAction = useRunAction();
   const teamQuery = useListTeamMembersQuery();
   const [assignMember, { isLoading, originalArgs }] = useAssignMemberMutation();
+  const selfPicking = useSelfPicking(order.id);
+  const canTakeOver =
+    role === 'picker' && order.status !== 'packed' && !order.assignedToCaller;
   const assignedId = role === 'picker' ? order.pickerId : order.driverId;
 
   async function selectMember({
@@ -118,6 +127,15 @@ export function AssignmentSheet({
           );
         }}
       </QueryContent>
+      {canTakeOver && (
+        <ActionButton
+          variant="secondary"
+          icon={ListChecks}
+          label={t('picking.self.start')}
+          isLoading={selfPicking.isLoading}
+          onPress={async () => (await selfPicking.startPicking()) && onClose()}
+        />
+      )}
     </Sheet>
   );
 }

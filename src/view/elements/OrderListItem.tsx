@@ -20,7 +20,7 @@ import type { Order } from '../../shared/api/schema.generated';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { selectNewerOrder } from '../../shared/redux/ordersApi';
 import { AcceptCountdown, UrgencyStripe } from './AcceptCountdown';
-import { LateBadge, OrderStatusBadge } from './OrderStatusBadge';
+import { LateBadge, LateOutline, OrderStatusBadge } from './OrderStatusBadge';
 import { countItems, describeProgress, isInProgress } from './orderText';
 import { PendingOrderActions } from './PendingOrderActions';
 import { Perforation } from './Perforation';
@@ -96,6 +96,7 @@ export const OrderListItem = memo(function OrderListItemView({
           <ProgressRow order={order} />
         )}
       </View>
+      <LateOutline order={order} />
     </View>
   );
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, type Tone } from '../../design-system';
+import { StyleSheet, View } from 'react-native';
+import { Badge, RADIUS, useTheme, type Tone } from '../../design-system';
 import { useServerTime } from '../../hooks/useServerTime';
 import type { Order, OrderStatus } from '../../shared/api/schema.generated';
 import { isInProgress } from './orderText';
@@ -23,15 +24,45 @@ export function OrderStatusBadge({ status }: { status: OrderStatus }) {
   );
 }
 
+function useIsLate(order: Order): boolean {
+  const nowMs = useServerTime(LATENESS_CHECK_INTERVAL_MS);
+  return (
+    isInProgress(order) &&
+    order.readyBy !== null &&
+    nowMs > Date.parse(order.readyBy)
+  );
+}
+
 /** Appears once an order in progress is past its readyBy. */
 export function LateBadge({ order }: { order: Order }) {
   const { t } = useTranslation();
-  const nowMs = useServerTime(LATENESS_CHECK_INTERVAL_MS);
-  const isLate =
-    isInProgress(order) &&
-    order.readyBy !== null &&
-    nowMs > Date.parse(order.readyBy);
-  return isLate ? (
-    <Badge tone="danger" dot="static" label={t('orders.late')} />
-  ) : null;
+  return (
+    useIsLate(order) && (
+      <Badge tone="danger" dot="static" label={t('orders.late')} />
+    )
+  );
 }
+
+/** Outlines the list item of a late order. */
+export function LateOutline({ order }: { order: Order }) {
+  const { colors } = useTheme();
+  return (
+    useIsLate(order) && (
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.outline,
+          { borderColor: colors.dangerFill },
+        ]}
+      />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: {
+    borderWidth: 2,
+    borderRadius: RADIUS.listItem - 1,
+    pointerEvents: 'none',
+  },
+});

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Order } from '../../shared/api/schema.generated';
+import { listUndecidedItems } from '../../shared/picking/orderItems';
 import type { Formatters } from '../../shared/utils/formatters';
 
 export function isInProgress({ status }: Order): boolean {
@@ -34,13 +35,19 @@ export function describeProgress(
   { formatTime }: Formatters,
 ): string {
   const isDelivery = order.fulfilment === 'delivery';
+  const undecidedCount = listUndecidedItems(order).length;
+  if (undecidedCount > 0) {
+    return t('picking.decision.summary', { count: undecidedCount });
+  }
   switch (order.status) {
     case 'pending':
       return t('orders.progress.pending', { time: formatTime(order.acceptBy) });
     case 'accepted':
       return t('orders.progress.needsPicker');
     case 'preparing':
-      return t('orders.progress.picking', { name: order.pickerName });
+      return order.assignedToCaller
+        ? t('picking.self.progress')
+        : t('orders.progress.picking', { name: order.pickerName });
     case 'packed':
       if (!isDelivery) {
         return t('orders.progress.readyForPickup');

@@ -1,8 +1,11 @@
 import Bike from 'lucide-react-native/icons/bike';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import UserRound from 'lucide-react-native/icons/user-round';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Row, SPACING } from '../../../design-system';
 import { useOrderTransition } from '../../../hooks/useOrder';
+import { useSelfPicking } from '../../../hooks/useSelfPicking';
 import type { MemberRole, Order } from '../../../shared/api/schema.generated';
 import { ActionButton } from '../../elements/ActionButton';
 import { PendingOrderActions } from '../../elements/PendingOrderActions';
@@ -15,14 +18,19 @@ const MAIN_ACTIONS = [
   'assignDriver',
 ] as const;
 
-type MainActionName = (typeof MAIN_ACTIONS)[number];
+type MainActionName = (typeof MAIN_ACTIONS)[number] | 'continuePicking';
 
 /** Returns the allowed action that moves the order on, if the retailer has one. */
 export function getMainAction({
   allowedActions,
   pickerId,
   driverId,
+  status,
+  assignedToCaller,
 }: Order): MainActionName | undefined {
+  if (status === 'preparing' && assignedToCaller) {
+    return 'continuePicking';
+  }
   return MAIN_ACTIONS.find(
     action =>
       allowedActions.includes(action) &&
@@ -40,11 +48,41 @@ interface MainActionProps {
 export function MainAction({ order, action, onAssign }: MainActionProps) {
   const { t } = useTranslation();
   const { transitionTo, isLoading } = useOrderTransition(order);
+  const { openChecklist, ...selfPicking } = useSelfPicking(order.id);
   if (action === 'accept') {
     return <PendingOrderActions order={order} size="lg" />;
   }
+  if (action === 'continuePicking') {
+    return (
+      <Button
+        size="lg"
+        icon={ListChecks}
+        label={t('picking.self.continue')}
+        onPress={openChecklist}
+      />
+    );
+  }
+  if (action === 'assignPicker') {
+    return (
+      <Row gap="sm" align="stretch">
+        <ActionButton
+          size="lg"
+          variant="secondary"
+          label={t('picking.self.start')}
+          isLoading={selfPicking.isLoading}
+          onPress={selfPicking.startPicking}
+          style={styles.half}
+        />
+        <ActionButton
+          size="lg"
+          label={t('orders.actions.assignPicker')}
+          onPress={() => onAssign('picker')}
+          style={styles.half}
+        />
+      </Row>
+    );
+  }
   const { icon, onPress } = {
-    assignPicker: { icon: UserRound, onPress: () => onAssign('picker') },
     assignDriver: { icon: Bike, onPress: () => onAssign('driver') },
     dispatch: { icon: Bike, onPress: () => transitionTo('dispatched') },
     complete: { icon: CircleCheck, onPress: () => transitionTo('completed') },
@@ -59,3 +97,7 @@ export function MainAction({ order, action, onAssign }: MainActionProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  half: { flex: 1, paddingHorizontal: SPACING.sm },
+});

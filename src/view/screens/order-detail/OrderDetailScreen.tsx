@@ -11,10 +11,12 @@ import { Screen } from '../../elements/Screen';
 import { ScrollContent } from '../../elements/ScrollContent';
 import { AssigneesCard } from './AssigneesCard';
 import { DeliveryCard } from './DeliveryCard';
+import { ExtensionCard } from './ExtensionCard';
 import { getMainAction, MainAction } from './MainAction';
 import { OrderItemsCard } from './OrderItemsCard';
 import { OrderSummary } from './OrderSummary';
 import { TimelineCard } from './TimelineCard';
+import { UndecidedItems } from './UndecidedItems';
 
 export function OrderDetailScreen({ navigation, route }: ScreenProps<'Order'>) {
   const { t } = useTranslation();
@@ -53,9 +55,11 @@ export function OrderDetailScreen({ navigation, route }: ScreenProps<'Order'>) {
           {order => (
             <>
               <OrderSummary order={order} />
+              <UndecidedItems order={order} />
               <OrderItemsCard order={order} />
               <AssigneesCard order={order} onAssign={setOpenSheet} />
               <DeliveryCard order={order} />
+              <ExtensionCard order={order} />
               <TimelineCard order={order} />
               {order.allowedActions.includes('cancel') && (
                 <ActionButton

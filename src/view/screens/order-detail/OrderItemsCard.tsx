@@ -14,13 +14,14 @@ import {
 } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Order, OrderItem } from '../../../shared/api/schema.generated';
-import { ItemOptionsSheet } from '../../elements/ItemOptionsSheet';
+import { getFoundQty } from '../../../shared/picking/orderItems';
+import { ItemOptionsSheet } from '../../elements/item-options/ItemOptionsSheet';
 
 export function OrderItemsCard({ order }: { order: Order }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
-  const isEditable = order.allowedActions.includes('updateItems');
+  const isEditable = order.allowedActions.includes('adjustItems');
   const selectedItem = order.items.find(item => item.id === selectedItemId);
   return (
     <>
@@ -35,7 +36,17 @@ export function OrderItemsCard({ order }: { order: Order }) {
           />
         ))}
         <Row justify="space-between" style={styles.row}>
-          <Text variant="rowTitle">{t('orders.detail.total')}</Text>
+          <Column fill>
+            <Text variant="rowTitle">{t('orders.detail.total')}</Text>
+            {order.originalTotalMinor !== order.totalMinor &&
+              !!order.originalTotalMinor && (
+                <Text variant="caption" color="textTertiary">
+                  {t('picking.item.originalTotal', {
+                    amount: formatMoney(order.originalTotalMinor),
+                  })}
+                </Text>
+              )}
+          </Column>
           <Text testID="order-total" variant="title">
             {formatMoney(order.totalMinor ?? 0)}
           </Text>
@@ -63,10 +74,14 @@ function OrderItemRow({
   const { colors } = useTheme();
   const { formatMoney } = useFormatters();
   const details = [
+    item.foundQty !== undefined &&
+      t('picking.item.found', { foundQty: item.foundQty, qty: item.qty }),
+    item.preference === 'remove' && t('picking.preference.remove'),
     item.note && t('orders.item.note', { note: item.note }),
     item.picked && onOpenOptions && t('orders.item.picked'),
     item.productSwitchedOff && t('orders.item.switchedOff'),
   ].filter(Boolean);
+  const isMissing = getFoundQty(item) === 0;
   return (
     <Row gap="md" style={styles.row}>
       <View
@@ -75,19 +90,28 @@ function OrderItemRow({
           { backgroundColor: colors.inset, borderColor: colors.border },
         ]}
       >
-        <Text variant="label">{item.qty}×</Text>
+        <Text variant="label">{item.foundQty || item.qty}×</Text>
       </View>
       <Column fill>
         <Text
           variant="rowTitle"
-          color={item.unavailable ? 'textTertiary' : 'textPrimary'}
-          style={item.unavailable && styles.removed}
+          color={isMissing ? 'textTertiary' : 'textPrimary'}
+          style={isMissing && styles.removed}
         >
           {item.name}
         </Text>
         {details.length > 0 && (
           <Text variant="caption" color="textTertiary">
             {details.join(' · ')}
+          </Text>
+        )}
+        {item.substitute && (
+          <Text variant="captionBold" color="link">
+            {t('picking.item.substituteAtPrice', {
+              qty: item.substitute.qty,
+              name: item.substitute.name,
+              price: formatMoney(item.substitute.unitPriceMinor ?? 0),
+            })}
           </Text>
         )}
       </Column>

@@ -12,6 +12,7 @@ import {
 } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Order } from '../../../shared/api/schema.generated';
+import { buildTimeline } from './timeline';
 
 export function TimelineCard({ order }: { order: Order }) {
   const { t } = useTranslation();
@@ -21,33 +22,34 @@ export function TimelineCard({ order }: { order: Order }) {
     <>
       <SectionHeader title={t('orders.detail.timeline')} />
       <Card testID="order-timeline" style={styles.card}>
-        {order.events.map(({ at, by, from, to }) => (
-          <Row key={to} gap="md">
-            <View
-              style={[
-                styles.dot,
-                {
-                  backgroundColor:
-                    to === 'cancelled' ? colors.danger : colors.primary,
-                },
-              ]}
-            />
-            <Column fill>
-              <Text variant="bodyMedium">
-                {from ? t(`orders.status.${to}`) : t('orders.placed')}
-                {from && by === 'system' && (
-                  <Text color="textTertiary">
-                    {' '}
-                    · {t('orders.detail.bySystem')}
-                  </Text>
-                )}
+        {buildTimeline(order, t).map(
+          ({ at, label, color, isAutomatic }, index) => (
+            <Row key={index} gap="md">
+              <View
+                style={[
+                  styles.dot,
+                  {
+                    backgroundColor: colors[color],
+                  },
+                ]}
+              />
+              <Column fill>
+                <Text variant="bodyMedium">
+                  {label}
+                  {isAutomatic && (
+                    <Text color="textTertiary">
+                      {' '}
+                      · {t('orders.detail.bySystem')}
+                    </Text>
+                  )}
+                </Text>
+              </Column>
+              <Text variant="caption" color="textTertiary">
+                {formatDate(at)}, {formatTime(at)}
               </Text>
-            </Column>
-            <Text variant="caption" color="textTertiary">
-              {formatDate(at)}, {formatTime(at)}
-            </Text>
-          </Row>
-        ))}
+            </Row>
+          ),
+        )}
       </Card>
     </>
   );

@@ -7,7 +7,13 @@ import type { Order } from '../../../shared/api/schema.generated';
 import { ActionButton } from '../../elements/ActionButton';
 import { countResolvedItems } from '../../elements/orderText';
 
-export function PickerAction({ order }: { order: Order }) {
+export function PickerAction({
+  order,
+  onPacked,
+}: {
+  order: Order;
+  onPacked?: () => void;
+}) {
   const { t } = useTranslation();
   const { transitionTo, isLoading } = useOrderTransition(order);
   if (order.allowedActions.includes('complete')) {
@@ -33,9 +39,9 @@ export function PickerAction({ order }: { order: Order }) {
         size="lg"
         icon={PackageCheck}
         label={t('orders.actions.pack')}
-        isDisabled={!order.allowedActions.includes('pack')}
+        isDisabled={remainingCount > 0}
         isLoading={isLoading}
-        onPress={() => transitionTo('packed')}
+        onPress={async () => (await transitionTo('packed')) && onPacked?.()}
       />
     </>
   );

@@ -1,111 +1,88 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  CheckMark,
-  Column,
-  IconButton,
-  ListCard,
-  Row,
-  SPACING,
-  Text,
-  Touchable,
-} from '../../../design-system';
+import { Column, SPACING, useLayout } from '../../../design-system';
 import { useIsOffline } from '../../../hooks/useIsOffline';
-import { useRunAction } from '../../../hooks/useRunAction';
+import { useItemUpdate } from '../../../hooks/useItemUpdate';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { Order, OrderItem } from '../../../shared/api/schema.generated';
-import { useUpdateOrderItemMutation } from '../../../shared/redux/ordersApi';
-import { ItemOptionsSheet } from '../../elements/ItemOptionsSheet';
-import { ProductThumbnail } from '../../elements/ProductThumbnail';
+import { buildChecklist } from '../../../shared/picking/checklist';
+import { ItemOptionsSheet } from '../../elements/item-options/ItemOptionsSheet';
+import { useContentPadding } from '../../elements/ScrollContent';
+import { ChecklistRow } from './ChecklistRow';
+import { PickingSummary } from './PickingSummary';
+import { ScanField, type ScanFieldHandle } from './ScanField';
+import { useScanCounts } from './useScanCounts';
 
-export function PickerChecklist({ order }: { order: Order }) {
-  const { t } = useTranslation();
+export function PickerChecklist({
+  order,
+  onRefresh,
+}: {
+  order: Order;
+  onRefresh: () => unknown;
+}) {
+  const { gutter } = useLayout();
   const isOffline = useIsOffline();
-  const runAction = useRunAction();
-  const [updateItem] = useUpdateOrderItemMutation();
+  const { updateItem } = useItemUpdate(order.id);
+  const scanFieldRef = useRef<ScanFieldHandle>(null);
+  const entries = useMemo(() => buildChecklist(order.items), [order.items]);
+  const scans = useScanCounts(order.items, item =>
+    updateItem(item.id, { picked: true }),
+  );
   const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
   const selectedItem = order.items.find(item => item.id === selectedItemId);
   const isEditable = order.allowedActions.includes('updateItems');
-  const setItemPicked = (item: OrderItem, picked: boolean) =>
-    runAction(() =>
-      updateItem({ orderId: order.id, itemId: item.id, picked }).unwrap(),
-    );
+
+  function toggleItem(item: OrderItem): void {
+    updateItem(item.id, { picked: !item.picked });
+    scans.resetItem(item.id);
+    scanFieldRef.current?.restoreFocus();
+  }
+
+  function closeOptions(): void {
+    setSelectedItemId(null);
+    scanFieldRef.current?.restoreFocus();
+  }
 
   return (
     <>
-      <ListCard>
-        {order.items.map(item => (
-          <Row key={item.id} style={styles.row}>
-            <Touchable
-              role="checkbox"
-              aria-checked={item.picked}
-              disabled={!isEditable || isOffline}
-              onPress={() => setItemPicked(item, !item.picked)}
-              style={styles.checkbox}
-            >
-              <CheckMark isChecked={item.picked} />
-              <ProductThumbnail product={item} />
-              <ItemText item={item} />
-            </Touchable>
-            {isEditable && (
-              <IconButton
-                variant="plain"
-                icon={EllipsisVertical}
-                accessibilityLabel={t('orders.item.options', {
-                  name: item.name,
-                })}
-                onPress={() => setSelectedItemId(item.id)}
-              />
-            )}
-          </Row>
-        ))}
-      </ListCard>
+      {isEditable && !isOffline && (
+        <Column style={[styles.scanner, { paddingHorizontal: gutter }]}>
+          <ScanField
+            ref={scanFieldRef}
+            result={scans.result}
+            onScan={scans.scanCode}
+          />
+        </Column>
+      )}
+      <FlashList
+        data={entries}
+        keyExtractor={entry => entry.item.id}
+        renderItem={({ item: entry }) => (
+          <ChecklistRow
+            entry={entry}
+            scanCounts={scans.counts[entry.item.id]}
+            isDisabled={!isEditable || isOffline}
+            onToggle={() => toggleItem(entry.item)}
+            onOpenOptions={
+              isEditable ? () => setSelectedItemId(entry.item.id) : undefined
+            }
+          />
+        )}
+        ListHeaderComponent={<PickingSummary order={order} />}
+        contentContainerStyle={useContentPadding()}
+        keyboardShouldPersistTaps="always"
+        {...usePullToRefresh(onRefresh)}
+      />
       {isEditable && selectedItem && (
         <ItemOptionsSheet
           order={order}
           item={selectedItem}
-          onClose={() => setSelectedItemId(null)}
+          onClose={closeOptions}
         />
       )}
     </>
   );
 }
 
-function ItemText({ item }: { item: OrderItem }) {
-  const { t } = useTranslation();
-  return (
-    <Column fill>
-      <Text
-        variant="rowTitle"
-        color={item.picked || item.unavailable ? 'textTertiary' : 'textPrimary'}
-      >
-        {item.qty} × {item.name}
-      </Text>
-      <Text
-        variant="caption"
-        color={item.unavailable ? 'danger' : 'textTertiary'}
-      >
-        {item.unavailable
-          ? t('orders.item.unavailable')
-          : t('orders.item.sku', { sku: item.sku })}
-      </Text>
-      {item.note && (
-        <Text variant="captionBold" color="warning">
-          {t('orders.item.note', { note: item.note })}
-        </Text>
-      )}
-    </Column>
-  );
-}
-
-const styles = StyleSheet.create({
-  row: { marginRight: -SPACING.md },
-  checkbox: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
-});
+const styles = StyleSheet.create({ scanner: { paddingTop: SPACING.md } });

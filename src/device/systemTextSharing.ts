@@ -1,0 +1,8 @@
+import { Share } from 'react-native';
+import type { TextSharing } from '../shared/services/TextSharing';
+
+export const systemTextSharing: TextSharing = {
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+};
