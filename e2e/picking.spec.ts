@@ -1,10 +1,16 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { createGroceryOrder, getButton, missOrders, scanCode } from './support/picking';
+import {
+  createGroceryOrder,
+  getButton,
+  missOrders,
+  scanCode,
+} from './support/picking';
 
 const ITEM_REQUESTS = '**/items/*';
 
-const getLine = (page: Page, name: string) => page.getByRole('checkbox', { name });
+const getLine = (page: Page, name: string) =>
+  page.getByRole('checkbox', { name });
 
 async function markUnavailable(page: Page, name: string): Promise<void> {
   await getButton(page, `Options for ${name}`).click();
@@ -12,8 +18,14 @@ async function markUnavailable(page: Page, name: string): Promise<void> {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-test('a lone owner takes an order from acceptance to completion', async ({ backend, store, openApp }) => {
-  const order = await createGroceryOrder(backend, store, 'pending', { fulfilment: 'pickup' });
+test('a lone owner takes an order from acceptance to completion', async ({
+  backend,
+  store,
+  openApp,
+}) => {
+  const order = await createGroceryOrder(backend, store, 'pending', {
+    fulfilment: 'pickup',
+  });
   const page = await openApp(store.retailer, 'retailer', `/orders/${order.id}`);
 
   await getButton(page, 'Accept').click();
@@ -31,24 +43,37 @@ test('a lone owner takes an order from acceptance to completion', async ({ backe
   await expect(page.getByTestId('order-total')).toHaveText('$16.40');
 });
 
-test('a picker and a retailer handle a short quantity, a substitute and a wrong scan', async ({ backend, store, openApp }) => {
+test('a picker and a retailer handle a short quantity, a substitute and a wrong scan', async ({
+  backend,
+  store,
+  openApp,
+}) => {
   const path = `/orders/${(await createGroceryOrder(backend, store, 'preparing')).id}`;
   const picker = await openApp(store.picker, 'picker', path);
   const retailer = await openApp(store.retailer, 'retailer', path);
 
   await test.step('the retailer records a short quantity', async () => {
     await markUnavailable(picker, 'Ripe avocado');
-    await retailer.getByTestId('undecided-item').getByRole('button', { name: 'Found fewer' }).click();
+    await retailer
+      .getByTestId('undecided-item')
+      .getByRole('button', { name: 'Found fewer' })
+      .click();
     await getButton(retailer, 'Found 4 of 6').click();
-    await expect(getLine(picker, '4 × Ripe avocado')).toContainText('Found 4 of 6');
+    await expect(getLine(picker, '4 × Ripe avocado')).toContainText(
+      'Found 4 of 6',
+    );
   });
 
   await test.step('the retailer searches for a substitute', async () => {
     await markUnavailable(picker, 'Sourdough loaf');
     await getButton(retailer, 'Substitute').click();
-    await retailer.getByRole('textbox', { name: 'Search all products' }).fill('mango');
+    await retailer
+      .getByRole('textbox', { name: 'Search all products' })
+      .fill('mango');
     await retailer.getByRole('button', { name: '1 × Mango' }).click();
-    await expect(getLine(picker, '1 × Mango')).toContainText('Substitute for Sourdough loaf');
+    await expect(getLine(picker, '1 × Mango')).toContainText(
+      'Substitute for Sourdough loaf',
+    );
     await expect(retailer.getByTestId('order-total')).toHaveText('$14.30');
   });
 
@@ -57,10 +82,19 @@ test('a picker and a retailer handle a short quantity, a substitute and a wrong 
     await expect(picker.getByText('Wrong item. 5000112637922')).toBeVisible();
     await scanCode(picker, '036000291452');
     await expect(getLine(picker, 'Whole milk')).toContainText('1 of 2 scanned');
-    for (const code of ['0036000291452', '4051', '4046', '4046', '4046', '4046']) {
+    for (const code of [
+      '0036000291452',
+      '4051',
+      '4046',
+      '4046',
+      '4046',
+      '4046',
+    ]) {
       await scanCode(picker, code);
     }
-    await expect(picker.getByTestId('order-status')).toHaveText('3 of 3 picked');
+    await expect(picker.getByTestId('order-status')).toHaveText(
+      '3 of 3 picked',
+    );
     await expect(picker.locator('body')).not.toContainText('$');
   });
 
@@ -68,10 +102,16 @@ test('a picker and a retailer handle a short quantity, a substitute and a wrong 
   await expect(retailer.getByTestId('order-status')).toHaveText('Packed');
 });
 
-test('a suggested substitute takes two taps, costs no more and can be undone', async ({ backend, store, openApp }) => {
+test('a suggested substitute takes two taps, costs no more and can be undone', async ({
+  backend,
+  store,
+  openApp,
+}) => {
   const order = await createGroceryOrder(backend, store, 'preparing');
   const asPicker = await backend.signIn(store.picker, 'picker');
-  await asPicker('PATCH', `/orders/${order.id}/items/${order.items[2].id}`, { unavailable: true });
+  await asPicker('PATCH', `/orders/${order.id}/items/${order.items[2].id}`, {
+    unavailable: true,
+  });
   const page = await openApp(store.retailer, 'retailer', `/orders/${order.id}`);
 
   await getButton(page, 'Substitute').click();
@@ -80,15 +120,23 @@ test('a suggested substitute takes two taps, costs no more and can be undone', a
   await getButton(page, 'Options for Ripe avocado').click();
   await getButton(page, 'Undo changes').click();
 
-  await expect(page.getByTestId('order-timeline')).toContainText('Ripe avocado back as ordered');
+  await expect(page.getByTestId('order-timeline')).toContainText(
+    'Ripe avocado back as ordered',
+  );
 });
 
-test('fast taps show at once and reach the server in order', async ({ backend, store, openApp }) => {
+test('fast taps show at once and reach the server in order', async ({
+  backend,
+  store,
+  openApp,
+}) => {
   const order = await createGroceryOrder(backend, store, 'preparing');
   const page = await openApp(store.picker, 'picker', `/orders/${order.id}`);
   let releaseRequest = () => {};
   const release = new Promise<void>(resolve => (releaseRequest = resolve));
-  await page.route(ITEM_REQUESTS, route => release.then(() => route.continue()));
+  await page.route(ITEM_REQUESTS, route =>
+    release.then(() => route.continue()),
+  );
   const sentFlags: boolean[] = [];
   page.on('request', request => {
     if (request.url().includes('/items/')) {
@@ -96,7 +144,13 @@ test('fast taps show at once and reach the server in order', async ({ backend, s
     }
   });
 
-  for (const name of ['Whole milk', 'Whole milk', 'Whole milk', 'Sourdough', 'Ripe avocado']) {
+  for (const name of [
+    'Whole milk',
+    'Whole milk',
+    'Whole milk',
+    'Sourdough',
+    'Ripe avocado',
+  ]) {
     await getLine(page, name).click();
   }
   await expect(page.getByTestId('order-status')).toHaveText('3 of 3 picked');
@@ -108,7 +162,11 @@ test('fast taps show at once and reach the server in order', async ({ backend, s
   expect(sentFlags).toEqual([true, false, true, true, true]);
 });
 
-test('a refused tick rolls back with a message', async ({ backend, store, openApp }) => {
+test('a refused tick rolls back with a message', async ({
+  backend,
+  store,
+  openApp,
+}) => {
   const order = await createGroceryOrder(backend, store, 'preparing');
   const page = await openApp(store.picker, 'picker', `/orders/${order.id}`);
   await page.route(ITEM_REQUESTS, async route => {
@@ -122,11 +180,17 @@ test('a refused tick rolls back with a message', async ({ backend, store, openAp
   await expect(getLine(page, 'Whole milk')).not.toBeChecked();
 });
 
-test('adding time makes a late order on time again', async ({ backend, store, openApp }) => {
+test('adding time makes a late order on time again', async ({
+  backend,
+  store,
+  openApp,
+}) => {
   const order = await createGroceryOrder(backend, store, 'preparing');
   await backend.advanceClock(22 * 60);
   const page = await openApp(store.retailer, 'retailer', `/orders/${order.id}`);
-  const lateBadge = page.getByText('Late', { exact: true }).filter({ visible: true });
+  const lateBadge = page
+    .getByText('Late', { exact: true })
+    .filter({ visible: true });
   await expect(lateBadge).toBeVisible();
 
   await getButton(page, 'Add 10 minutes').click();
@@ -134,8 +198,14 @@ test('adding time makes a late order on time again', async ({ backend, store, op
   await expect(lateBadge).toBeHidden();
 });
 
-test('the delivery details go to the share sheet', async ({ backend, store, openApp }) => {
-  const order = await createGroceryOrder(backend, store, 'packed', { deliveryNote: 'Ring twice' });
+test('the delivery details go to the share sheet', async ({
+  backend,
+  store,
+  openApp,
+}) => {
+  const order = await createGroceryOrder(backend, store, 'packed', {
+    deliveryNote: 'Ring twice',
+  });
   const page = await openApp(store.retailer, 'retailer', `/orders/${order.id}`);
   const sharedTexts: string[] = [];
   page.on('dialog', dialog => {
@@ -145,14 +215,29 @@ test('the delivery details go to the share sheet', async ({ backend, store, open
 
   await getButton(page, 'Send details to the driver').click();
 
-  await expect.poll(() => sharedTexts).toEqual(['Green Corner Market: order #1001 for Amira\n12 Harbour Road\nNote: Ring twice']);
+  await expect
+    .poll(() => sharedTexts)
+    .toEqual([
+      'Green Corner Market: order #1001 for Amira\n12 Harbour Road\nNote: Ring twice',
+    ]);
 });
 
-test('with automation on, a new order goes straight to a picker', async ({ backend, store, openApp }) => {
+test('with automation on, a new order goes straight to a picker', async ({
+  backend,
+  store,
+  openApp,
+}) => {
   const page = await openApp(store.retailer, 'retailer', '/store');
   await page.getByRole('button', { name: 'Automation' }).click();
-  for (const name of ['Accept orders automatically', 'Assign pickers automatically']) {
-    const saved = page.waitForResponse(response => response.request().method() === 'PATCH' && response.url().endsWith('/automation'));
+  for (const name of [
+    'Accept orders automatically',
+    'Assign pickers automatically',
+  ]) {
+    const saved = page.waitForResponse(
+      response =>
+        response.request().method() === 'PATCH' &&
+        response.url().endsWith('/automation'),
+    );
     await page.getByRole('switch', { name }).click();
     await saved;
   }
@@ -162,15 +247,27 @@ test('with automation on, a new order goes straight to a picker', async ({ backe
   expect(order).toMatchObject({ status: 'preparing', pickerName: 'Jonas' });
 });
 
-test('the Dashboard offers the automatic pause, explains it and resumes', async ({ backend, store, openApp }) => {
+test('the Dashboard offers the automatic pause, explains it and resumes', async ({
+  backend,
+  store,
+  openApp,
+}) => {
   await missOrders(backend, store, 1);
   const page = await openApp(store.retailer, 'retailer');
-  await page.getByTestId('unattended-notice').getByRole('button', { name: 'Turn on' }).click();
-  await expect(page.getByText('Your store will pause when unattended')).toBeVisible();
+  await page
+    .getByTestId('unattended-notice')
+    .getByRole('button', { name: 'Turn on' })
+    .click();
+  await expect(
+    page.getByText('Your store will pause when unattended'),
+  ).toBeVisible();
 
   await missOrders(backend, store, 2);
   await expect(page.getByText('We paused your store')).toBeVisible();
-  await page.getByTestId('unattended-notice').getByRole('button', { name: 'Resume orders' }).click();
+  await page
+    .getByTestId('unattended-notice')
+    .getByRole('button', { name: 'Resume orders' })
+    .click();
 
   await expect(page.getByTestId('unattended-notice')).toBeHidden();
   expect((await backend.placeOrder(store)).status).toBe('pending');

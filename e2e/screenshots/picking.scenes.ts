@@ -1,8 +1,21 @@
 import type { Page } from '@playwright/test';
-import type { AccountRole, OrderItemUpdate, OrderStatus } from '../../src/shared/api/schema.generated';
+import type {
+  AccountRole,
+  OrderItemUpdate,
+  OrderStatus,
+} from '../../src/shared/api/schema.generated';
 import { expect } from '../support/fixtures';
-import { createGroceryOrder, getButton, missOrders, scanCode } from '../support/picking';
-import { defineScene, defineScreenScenes, type SceneContext } from './defineScene';
+import {
+  createGroceryOrder,
+  getButton,
+  missOrders,
+  scanCode,
+} from '../support/picking';
+import {
+  defineScene,
+  defineScreenScenes,
+  type SceneContext,
+} from './defineScene';
 
 interface OrderScene {
   role: AccountRole;
@@ -12,14 +25,25 @@ interface OrderScene {
   isLate?: boolean;
 }
 
-async function openOrder({ backend, store, openApp }: SceneContext, { role, status = 'preparing', avocados, isLate }: OrderScene): Promise<Page> {
-  const order = await createGroceryOrder(backend, store, status, { deliveryNote: 'Ring twice' });
+async function openOrder(
+  { backend, store, openApp }: SceneContext,
+  { role, status = 'preparing', avocados, isLate }: OrderScene,
+): Promise<Page> {
+  const order = await createGroceryOrder(backend, store, status, {
+    deliveryNote: 'Ring twice',
+  });
   if (avocados) {
     const editor = avocados === 'unavailable' ? 'picker' : 'retailer';
     const update: OrderItemUpdate =
-      avocados === 'unavailable' ? { unavailable: true } : { foundQty: 4, substitute: { productId: store.products[3].id } };
+      avocados === 'unavailable'
+        ? { unavailable: true }
+        : { foundQty: 4, substitute: { productId: store.products[3].id } };
     const sendRequest = await backend.signIn(store[editor], editor);
-    await sendRequest('PATCH', `/orders/${order.id}/items/${order.items[2].id}`, update);
+    await sendRequest(
+      'PATCH',
+      `/orders/${order.id}/items/${order.items[2].id}`,
+      update,
+    );
   }
   if (isLate) {
     await backend.advanceClock(26 * 60);
@@ -29,7 +53,11 @@ async function openOrder({ backend, store, openApp }: SceneContext, { role, stat
   return page;
 }
 
-function defineOrderScene(name: string, scene: OrderScene, buttonNames: string[] = []): void {
+function defineOrderScene(
+  name: string,
+  scene: OrderScene,
+  buttonNames: string[] = [],
+): void {
   defineScene(name, async context => {
     const page = await openOrder(context, scene);
     for (const buttonName of buttonNames) {
@@ -39,32 +67,67 @@ function defineOrderScene(name: string, scene: OrderScene, buttonNames: string[]
   });
 }
 
-defineScreenScenes('order', context => openOrder(context, { role: 'retailer', status: 'packed', avocados: 'substituted' }));
+defineScreenScenes('order', context =>
+  openOrder(context, {
+    role: 'retailer',
+    status: 'packed',
+    avocados: 'substituted',
+  }),
+);
 defineOrderScene('order-pending', { role: 'retailer', status: 'pending' });
 defineOrderScene('order-accepted', { role: 'retailer', status: 'accepted' });
 defineOrderScene('order-cancelled', { role: 'retailer', status: 'cancelled' });
-defineOrderScene('order-assignment', { role: 'retailer', status: 'accepted' }, ['Assign picker']);
-defineOrderScene('order-decision', { role: 'retailer', avocados: 'unavailable' });
-defineOrderScene('order-found-quantity', { role: 'retailer', avocados: 'unavailable' }, ['Found fewer']);
-defineOrderScene('order-substitute', { role: 'retailer', avocados: 'unavailable' }, ['Substitute']);
-defineOrderScene('order-item-options', { role: 'retailer', avocados: 'substituted' }, ['Options for Ripe avocado']);
+defineOrderScene('order-assignment', { role: 'retailer', status: 'accepted' }, [
+  'Assign picker',
+]);
+defineOrderScene('order-decision', {
+  role: 'retailer',
+  avocados: 'unavailable',
+});
+defineOrderScene(
+  'order-found-quantity',
+  { role: 'retailer', avocados: 'unavailable' },
+  ['Found fewer'],
+);
+defineOrderScene(
+  'order-substitute',
+  { role: 'retailer', avocados: 'unavailable' },
+  ['Substitute'],
+);
+defineOrderScene(
+  'order-item-options',
+  { role: 'retailer', avocados: 'substituted' },
+  ['Options for Ripe avocado'],
+);
 defineScene('order-timeline', async context => {
-  const page = await openOrder(context, { role: 'retailer', avocados: 'substituted' });
+  const page = await openOrder(context, {
+    role: 'retailer',
+    avocados: 'substituted',
+  });
   await getButton(page, 'Add 5 minutes').click();
   await getButton(page, 'Cancel order').scrollIntoViewIfNeeded();
   return page;
 });
 
 defineScreenScenes('checklist', async context => {
-  const page = await openOrder(context, { role: 'picker', avocados: 'substituted' });
+  const page = await openOrder(context, {
+    role: 'picker',
+    avocados: 'substituted',
+  });
   await page.getByRole('checkbox', { name: 'Sourdough' }).click();
   await scanCode(page, '4046');
   return page;
 });
-defineOrderScene('checklist-item-options', { role: 'picker' }, ['Options for Ripe avocado']);
+defineOrderScene('checklist-item-options', { role: 'picker' }, [
+  'Options for Ripe avocado',
+]);
 defineOrderScene('checklist-packed', { role: 'picker', status: 'packed' });
 defineScene('checklist-wrong-scan', async context => {
-  const page = await openOrder(context, { role: 'picker', avocados: 'unavailable', isLate: true });
+  const page = await openOrder(context, {
+    role: 'picker',
+    avocados: 'unavailable',
+    isLate: true,
+  });
   await scanCode(page, '5000112637922');
   return page;
 });
@@ -72,7 +135,10 @@ defineScene('checklist-wrong-scan', async context => {
 defineScreenScenes('queue', async ({ backend, store, openApp }) => {
   await createGroceryOrder(backend, store, 'preparing');
   await backend.advanceClock(26 * 60);
-  await createGroceryOrder(backend, store, 'preparing', { customerFirstName: 'Tom', fulfilment: 'pickup' });
+  await createGroceryOrder(backend, store, 'preparing', {
+    customerFirstName: 'Tom',
+    fulfilment: 'pickup',
+  });
   const page = await openApp(store.picker, 'picker', '/queue');
   await expect(page.getByTestId('order-1002')).toBeVisible();
   return page;
@@ -89,7 +155,10 @@ defineScreenScenes('automation', async ({ store, openApp }) => {
   return page;
 });
 
-for (const [name, autoPause] of [['unattended-offer', false], ['unattended-paused', true]] as const) {
+for (const [name, autoPause] of [
+  ['unattended-offer', false],
+  ['unattended-paused', true],
+] as const) {
   defineScene(name, async ({ backend, store, openApp }) => {
     const asRetailer = await backend.signIn(store.retailer, 'retailer');
     await asRetailer('PATCH', '/store/automation', { autoPause });

@@ -1,9 +1,18 @@
 import type { Page } from '@playwright/test';
-import type { NewOrder, Order, OrderStatus } from '../../src/shared/api/schema.generated';
+import type {
+  NewOrder,
+  Order,
+  OrderStatus,
+} from '../../src/shared/api/schema.generated';
 import type { Backend, FixtureStore } from './Backend';
 
 /** Creates a delivery of 2 milk, 1 loaf and 6 avocados ($20.40) in `status`. */
-export async function createGroceryOrder(backend: Backend, store: FixtureStore, status: OrderStatus, fields: Partial<NewOrder> = {}): Promise<Order> {
+export async function createGroceryOrder(
+  backend: Backend,
+  store: FixtureStore,
+  status: OrderStatus,
+  fields: Partial<NewOrder> = {},
+): Promise<Order> {
   const [milk, loaf, avocado] = store.products;
   const order = await backend.placeOrder(store, {
     items: [
@@ -17,7 +26,11 @@ export async function createGroceryOrder(backend: Backend, store: FixtureStore, 
 }
 
 /** Places `count` orders and lets them expire. */
-export async function missOrders(backend: Backend, store: FixtureStore, count: number): Promise<void> {
+export async function missOrders(
+  backend: Backend,
+  store: FixtureStore,
+  count: number,
+): Promise<void> {
   for (let index = 0; index < count; index++) {
     await backend.placeOrder(store);
   }

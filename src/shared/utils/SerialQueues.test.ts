@@ -20,7 +20,9 @@ test('a task starts after the previous task of its key has finished', async () =
 test('a failed task does not stop the next', async () => {
   const queues = new SerialQueues();
 
-  const failedTask = queues.enqueueTask('a', () => Promise.reject(new Error('refused')));
+  const failedTask = queues.enqueueTask('a', () =>
+    Promise.reject(new Error('refused')),
+  );
   const nextTask = queues.enqueueTask('a', () => 'sent');
 
   await expect(failedTask).rejects.toThrow('refused');
