@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"pickbay/server/api"
-	"pickbay/server/dev/fixture"
 	"pickbay/server/internal/apitest"
 )
 
@@ -31,7 +30,7 @@ func placeAdjustedOrder(store *apitest.Store, update api.OrderItemUpdate) api.Or
 }
 
 func TestTopProductsCountFoundUnitsAndSubstitutes(t *testing.T) {
-	store := startStore(t, fixture.Options{})
+	store := startStore(t)
 	order := placeAdjustedOrder(store, api.OrderItemUpdate{
 		FoundQty: new(int32(2)), Substitute: &api.SubstituteRequest{ProductID: store.Products[bananaIndex].ID},
 	})
@@ -42,7 +41,7 @@ func TestTopProductsCountFoundUnitsAndSubstitutes(t *testing.T) {
 }
 
 func TestOnlyCompletedOrdersAreSales(t *testing.T) {
-	store := startStore(t, fixture.Options{})
+	store := startStore(t)
 	store.AdvanceOrder(store.PlaceOrder(api.FulfilmentPickup), api.OrderStatusCancelled)
 	store.AdvanceOrder(store.PlaceOrder(api.FulfilmentPickup), api.OrderStatusPacked)
 
@@ -50,7 +49,7 @@ func TestOnlyCompletedOrdersAreSales(t *testing.T) {
 }
 
 func TestUnavailableProductsCountOpenCancelledAndShortLines(t *testing.T) {
-	store := startStore(t, fixture.Options{})
+	store := startStore(t)
 	placeAdjustedOrder(store, api.OrderItemUpdate{Unavailable: new(true)})
 	store.AdvanceOrder(placeAdjustedOrder(store, api.OrderItemUpdate{Unavailable: new(true)}), api.OrderStatusCancelled)
 	store.AdvanceOrder(placeAdjustedOrder(store, api.OrderItemUpdate{FoundQty: new(int32(1))}), api.OrderStatusCompleted)
@@ -63,7 +62,7 @@ func TestUnavailableProductsCountOpenCancelledAndShortLines(t *testing.T) {
 }
 
 func TestRangeCombinesWholeMonthsWithSingleDays(t *testing.T) {
-	store := startStore(t, fixture.Options{})
+	store := startStore(t)
 	for _, qty := range []int32{1, 2, 4, 8, 16} { // On 11 and 31 January, 20 February, 12 March and 1 April.
 		store.CompleteOrder(newItem(store, avocadoIndex, qty))
 		store.AdvanceClock(20 * oneDay)

@@ -25,10 +25,10 @@ const (
 	mangoIndex   = 4 // 2.50
 )
 
-func startStore(t *testing.T, options fixture.Options) *apitest.Store {
+func startStore(t *testing.T) *apitest.Store {
 	t.Helper()
 	t.Parallel()
-	return apitest.StartServer(t).CreateStore(options)
+	return apitest.StartServer(t).CreateStore(fixture.Options{})
 }
 
 func newItem(store *apitest.Store, productIndex int, qty int32) api.NewOrderItem {
@@ -47,7 +47,7 @@ func getDailyNet(report api.Report) (amounts []int64) {
 }
 
 func TestNetIsEarningsLessFeesAndRefunds(t *testing.T) {
-	store := startStore(t, fixture.Options{})
+	store := startStore(t)
 	store.RefundOrder(store.CompleteOrder(newItem(store, mangoIndex, 20)), 1000).RequireSuccess()
 
 	totals := getReport(store, startDate, startDate).Current
@@ -57,7 +57,7 @@ func TestNetIsEarningsLessFeesAndRefunds(t *testing.T) {
 }
 
 func TestPayoutDoesNotLowerNetEarnings(t *testing.T) {
-	store := startStore(t, fixture.Options{})
+	store := startStore(t)
 	store.CompleteOrder()
 	store.CreatePayout(700).RequireSuccess()
 
@@ -76,7 +76,7 @@ func TestEarningCountsOnTheStoresDay(t *testing.T) {
 }
 
 func TestDaysIncludeZeroAndNegativeOnes(t *testing.T) {
-	store := startStore(t, fixture.Options{})
+	store := startStore(t)
 	order := store.CompleteOrder()
 	store.AdvanceClock(2 * oneDay)
 	store.RefundOrder(order, 300).RequireSuccess()
@@ -85,7 +85,7 @@ func TestDaysIncludeZeroAndNegativeOnes(t *testing.T) {
 }
 
 func TestPreviousPeriodEndsOnTheDayBefore(t *testing.T) {
-	store := startStore(t, fixture.Options{})
+	store := startStore(t)
 	store.CompleteOrder()
 
 	report := getReport(store, "2027-01-12", "2027-01-18")
@@ -96,7 +96,7 @@ func TestPreviousPeriodEndsOnTheDayBefore(t *testing.T) {
 }
 
 func TestCancellationRateCountsOpenOrders(t *testing.T) {
-	store := startStore(t, fixture.Options{})
+	store := startStore(t)
 	for _, status := range []api.OrderStatus{
 		api.OrderStatusPending, api.OrderStatusPacked, api.OrderStatusDispatched, api.OrderStatusCompleted, api.OrderStatusCancelled,
 	} {
@@ -107,7 +107,7 @@ func TestCancellationRateCountsOpenOrders(t *testing.T) {
 }
 
 func TestCancellationCountsOnTheDayOfPlacement(t *testing.T) {
-	store := startStore(t, fixture.Options{})
+	store := startStore(t)
 	order := store.AdvanceOrder(store.PlaceOrder(api.FulfilmentPickup), api.OrderStatusAccepted)
 	store.AdvanceClock(oneDay)
 
@@ -117,7 +117,7 @@ func TestCancellationCountsOnTheDayOfPlacement(t *testing.T) {
 }
 
 func TestMissedOrdersAreApartFromOtherCancellations(t *testing.T) {
-	store := startStore(t, fixture.Options{})
+	store := startStore(t)
 	store.AdvanceOrder(store.PlaceOrder(api.FulfilmentPickup), api.OrderStatusCancelled)
 	store.PlaceOrder(api.FulfilmentPickup)
 	store.PlaceOrder(api.FulfilmentPickup)
@@ -130,7 +130,7 @@ func TestMissedOrdersAreApartFromOtherCancellations(t *testing.T) {
 }
 
 func TestAveragesCoverTheOrdersThatReachedEachStep(t *testing.T) {
-	store := startStore(t, fixture.Options{})
+	store := startStore(t)
 	first, second := store.PlaceOrder(api.FulfilmentPickup), store.PlaceOrder(api.FulfilmentPickup)
 	store.AdvanceClock(30 * time.Second)
 	first = store.AdvanceOrder(first, api.OrderStatusAccepted)
@@ -146,20 +146,20 @@ func TestAveragesCoverTheOrdersThatReachedEachStep(t *testing.T) {
 }
 
 func TestRangeSpansAtMostTwoYears(t *testing.T) {
-	store := startStore(t, fixture.Options{})
+	store := startStore(t)
 
 	assert.Len(t, getReport(store, "2027-01-01", "2028-12-31").Days, 731)
 	store.AsRetailer.Get("/reports?from=2027-01-01&to=2029-01-01").RequireFieldError("to", "range_too_long")
 }
 
 func TestReversedRangeIsRefused(t *testing.T) {
-	store := startStore(t, fixture.Options{})
+	store := startStore(t)
 
 	store.AsRetailer.Get("/reports?from=2027-01-02&to=2027-01-01").RequireFieldError("to", "range_reversed")
 }
 
 func TestNonexistentDateIsRefused(t *testing.T) {
-	store := startStore(t, fixture.Options{})
+	store := startStore(t)
 
 	store.AsRetailer.Get("/reports?from=2027-02-30&to=2027-03-01").RequireError(http.StatusUnprocessableEntity, "invalid_input")
 }
