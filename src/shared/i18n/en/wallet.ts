@@ -42,6 +42,7 @@ export const wallet = {
     bar: '{{period}}, {{amount}}',
     badge: '{{period}} · {{amount}}',
     unit: { week: 'One bar per week', month: 'One bar per month' },
+    empty: 'No earnings on these dates',
     previousBar: 'Earlier',
     nextBar: 'Later',
   },

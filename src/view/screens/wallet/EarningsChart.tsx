@@ -2,7 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
-import { Column, Row, Text, useTheme } from '../../../design-system';
+import {
+  Column,
+  Row,
+  Text,
+  useTheme,
+  type ColorName,
+} from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
 import {
   findExtremes,
@@ -16,13 +22,19 @@ const CHART_HEIGHT = 104;
 const MAX_BAR_WIDTH = 56;
 const BAR_WIDTH_FRACTION = 0.76;
 const MAX_BAR_RADIUS = 7;
-const INACTIVE_OPACITY = 0.32;
 export const MAX_WEEKDAY_LABELS = 7;
 
 interface EarningsChartProps {
   data: ChartData;
   highlightedBar: ChartBar;
   onSelect: (bar: ChartBar) => void;
+}
+
+function getBarColor(bar: ChartBar, isHighlighted: boolean): ColorName {
+  if (bar.netMinor < 0) {
+    return isHighlighted ? 'danger' : 'chartBarNegative';
+  }
+  return isHighlighted ? 'primary' : 'chartBar';
 }
 
 function Bars({
@@ -46,8 +58,7 @@ function Bars({
           x={(index + 0.5) * slotWidth - barWidth / 2}
           width={barWidth}
           rx={Math.min(MAX_BAR_RADIUS, barWidth / 3, rects[index].height / 2)}
-          fill={bar.netMinor < 0 ? colors.danger : colors.primary}
-          opacity={bar === highlightedBar ? 1 : INACTIVE_OPACITY}
+          fill={colors[getBarColor(bar, bar === highlightedBar)]}
         />
       ))}
       {baselineY < CHART_HEIGHT && (
@@ -124,6 +135,13 @@ export function EarningsChart({
         <View accessible role="img" aria-label={summary}>
           <Bars data={data} highlightedBar={highlightedBar} width={width} />
         </View>
+        {bars.every(bar => bar.grossMinor === 0 && bar.refundsMinor === 0) && (
+          <Column justify="center" style={StyleSheet.absoluteFill}>
+            <Text color="textTertiary" align="center">
+              {t('wallet.chart.empty')}
+            </Text>
+          </Column>
+        )}
         <Row align="stretch" style={StyleSheet.absoluteFill}>
           {bars.map(bar => (
             <Pressable
