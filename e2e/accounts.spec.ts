@@ -22,7 +22,7 @@ async function expectPickerQueue(page: Page): Promise<void> {
   await expect(page.getByRole('tab', { name: 'Preparing' })).toBeVisible();
 }
 
-test('a new retailer goes from the invite mail to a picker who signs in from their own invite', async ({
+test('a new retailer goes from the invite mail, through the hours, to a picker who signs in from their own invite', async ({
   backend,
   browser,
   page,
@@ -30,12 +30,18 @@ test('a new retailer goes from the invite mail to a picker who signs in from the
   const retailerEmail = await inviteRetailer(backend);
   await openMail(page, backend, retailerEmail);
   await setPasswordFromMail(page);
-  await page.goto('/sign-in');
   await submitSignIn(
     page,
     { email: retailerEmail, password: NEW_PASSWORD },
     'Retailer',
   );
+
+  await page.getByRole('button', { name: 'Set hours' }).click();
+  await page.getByRole('button', { name: 'Add hours on Monday' }).click();
+  await page.getByRole('button', { name: 'Done', exact: true }).click();
+  await page.getByRole('button', { name: 'Copy to all days' }).click();
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await expect(page.getByText('1 of 3 done')).toBeVisible();
 
   const pickerEmail = createUniqueEmail('theo');
   await page.getByRole('tab', { name: 'Team' }).click();
@@ -50,7 +56,6 @@ test('a new retailer goes from the invite mail to a picker who signs in from the
   const pickerPage = await browser.newPage();
   await openMail(pickerPage, backend, pickerEmail);
   await setPasswordFromMail(pickerPage);
-  await pickerPage.goto('/sign-in');
   await submitSignIn(
     pickerPage,
     { email: pickerEmail, password: NEW_PASSWORD },
@@ -78,7 +83,6 @@ test('a forgotten password is reset by mail, which signs other devices out', asy
   await expect(page.getByText('Check your email')).toBeVisible();
   await openMail(page, backend, store.picker.email);
   await setPasswordFromMail(page);
-  await page.goto('/sign-in');
   await submitSignIn(
     page,
     { ...store.picker, password: NEW_PASSWORD },
@@ -146,7 +150,6 @@ test('after ten failures the sign-in screen says how long to wait', async ({
   page,
 }) => {
   await failTenSignIns(backend, store.picker);
-  await page.goto('/sign-in');
 
   await submitSignIn(page, store.picker, 'Picker');
 
@@ -160,7 +163,6 @@ test('a stranger’s failures do not block a device that has signed in before', 
   store,
   page,
 }) => {
-  await page.goto('/sign-in');
   await submitSignIn(page, store.picker, 'Picker');
   await expectPickerQueue(page);
   await page.goto('/help');
@@ -169,6 +171,7 @@ test('a stranger’s failures do not block a device that has signed in before', 
     .getByRole('dialog')
     .getByRole('button', { name: 'Sign out' })
     .click();
+  await expect(page.getByText('Sign in to your store')).toBeVisible();
   await failTenSignIns(backend, store.picker);
 
   await submitSignIn(page, store.picker, 'Picker');

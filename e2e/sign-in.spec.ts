@@ -1,17 +1,5 @@
-import type { Page } from '@playwright/test';
+import { submitSignIn } from './support/accounts';
 import { expect, test } from './support/fixtures';
-
-async function submitSignIn(
-  page: Page,
-  login: { email: string; password: string },
-  role: 'Retailer' | 'Picker',
-): Promise<void> {
-  await page.goto('/sign-in');
-  await page.getByRole('tab', { name: role }).click();
-  await page.getByLabel('Email', { exact: true }).fill(login.email);
-  await page.getByLabel('Password', { exact: true }).fill(login.password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-}
 
 test('check 1: role mismatch, a picker who signs in as a retailer gets an error and no retailer screen', async ({
   page,

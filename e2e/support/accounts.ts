@@ -55,14 +55,15 @@ export async function setPasswordFromMail(page: Page): Promise<void> {
   ).toBeVisible();
 }
 
-/** Fills in and submits the sign-in screen that `page` shows. */
+/** Opens, fills in and submits the sign-in screen. */
 export async function submitSignIn(
   page: Page,
   { email, password }: { email: string; password: string },
   role: 'Retailer' | 'Picker',
 ): Promise<void> {
-  await page.getByText(role, { exact: true }).click();
-  await page.getByLabel('Email').fill(email);
+  await page.goto('/sign-in');
+  await page.getByRole('tab', { name: role }).click();
+  await page.getByLabel('Email', { exact: true }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }
