@@ -9,6 +9,7 @@ import {
   SetupChecklist,
   SetupSummary,
 } from './SetupChecklist';
+import { UnattendedNotice } from './UnattendedNotice';
 
 /** The setup checklist leads until the first order, and then follows the orders until it is complete. */
 export function DashboardContent({ dashboard }: { dashboard: Dashboard }) {
@@ -28,6 +29,7 @@ export function DashboardContent({ dashboard }: { dashboard: Dashboard }) {
   }
   return (
     <>
+      <UnattendedNotice />
       <DaySummary dashboard={dashboard} />
       <QuickActions store={store} />
       <NewOrders />
