@@ -8,7 +8,7 @@ import { refreshTags } from '../../shared/redux/refreshTags';
 const MIN_DELAY_MS = 500;
 const RETRY_DELAY_MS = 5000;
 
-/** Refetches the store when the server's clock reaches its next status change or its midnight. */
+/** Refetches the store and wallet when the server's clock reaches its next status change or its midnight. */
 export function StoreClockRefresher() {
   const dispatch = useAppDispatch();
   const clockOffsetMs = useAppSelector(selectClockOffsetMs);
@@ -23,7 +23,7 @@ export function StoreClockRefresher() {
       Date.parse(data.store.statusChangesAt ?? data.dayEndsAt),
     );
     const timer = setTimeout(
-      () => dispatch(refreshTags(['Dashboard', 'Store'])),
+      () => dispatch(refreshTags(['Dashboard', 'Store', 'Wallet'])),
       Math.max(
         changeTimeMs - Date.now() - clockOffsetMs,
         isError ? RETRY_DELAY_MS : MIN_DELAY_MS,

@@ -18,7 +18,6 @@ import { Screen } from '../../elements/Screen';
 import { ScrollContent } from '../../elements/ScrollContent';
 import { BalanceCard } from './BalanceCard';
 import { CustomRangeSheet } from './CustomRangeSheet';
-import { DayEndRefresh } from './DayEndRefresh';
 import { OrderInsights } from './OrderInsights';
 import { ProductInsights } from './ProductInsights';
 import { RecentTransactions } from './RecentTransactions';
@@ -88,7 +87,6 @@ export function WalletScreen() {
             const range = resolveRange(selection, wallet.today);
             return (
               <>
-                <DayEndRefresh dayEndsAt={wallet.dayEndsAt} />
                 <BalanceCard wallet={wallet} />
                 <SegmentedControl
                   options={RANGE_OPTIONS.map(value => ({
