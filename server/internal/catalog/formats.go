@@ -124,7 +124,9 @@ func adjustShopifyEntries(columns layout, entries []entry) []entry {
 			parent = e
 		}
 		e.name = joinVariantName(cmp.Or(e.name, parent.name), options)
-		e.category = extractLeafCategory(cmp.Or(parent.category, parent.getCell(taxonomyColumn)))
+		if columns.hasField(api.ImportFieldCategory) {
+			e.category = extractLeafCategory(cmp.Or(parent.category, parent.getCell(taxonomyColumn)))
+		}
 		e.isDraft = equalsAny(parent.getCell(statusColumn), "draft", "archived")
 		if e.sku == "" && handle != "" {
 			e.sku = generateSku("shopify", handle+" "+options)

@@ -32,6 +32,12 @@ Brie,brie,Food > Dairy > Cheese,,B1,123,Default Title,4.20,5.00,6
 	assert.Equal(t, []string{"Brie|B1|420|6|Cheese|123"}, preview.formatAdded())
 }
 
+func TestAShopifyCategoryThatIsLeftOutHasNoFallback(t *testing.T) {
+	options := api.ImportOptions{Columns: []api.ImportColumnChoice{{Field: api.ImportFieldCategory}}}
+	preview := previewWithOptions(t, "Handle,Title,Product category,Price\nbrie,Brie,Cheese,4.20\n", options)
+	assert.Equal(t, []string{"Brie|shopify-brie|420|||"}, preview.formatAdded())
+}
+
 func TestWooCommerceVariationsInheritFromTheirParentRow(t *testing.T) {
 	preview := previewText(t, "\uFEFF"+`ID,Type,SKU,"GTIN, UPC, EAN, or ISBN",Name,Stock,Sale price,Regular price,Categories,Parent
 10,variable,,,Coffee,30,,,"Drinks > Hot\, brewed, Offers",
