@@ -118,3 +118,16 @@ func TestOrderKeepsAPhotoThatItsProductLost(t *testing.T) {
 
 	store.getAnonymously("/photos/" + store.GetOrder(order.ID).Items[0].PhotoID.String()).RequireSuccess()
 }
+
+func TestOrderKeepsThePhotoOfItsSubstitute(t *testing.T) {
+	store := startStore(t)
+	substituteID := store.Products[1].ID
+	path := store.setPhoto(t, substituteID)
+	order := store.AdvanceOrder(store.orderProduct(store.Products[0].ID, 1), api.OrderStatusPreparing)
+	store.server.Exec(`UPDATE order_items SET substitute_photo_id = $1 WHERE order_id = $2`, store.getProduct(substituteID).PhotoID, order.ID)
+	store.AsRetailer.Delete(formatProductPath(substituteID) + "/photo").RequireSuccess()
+
+	store.server.AdvanceClock(24 * time.Hour)
+
+	store.getAnonymously(path).RequireSuccess()
+}

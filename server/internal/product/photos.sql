@@ -5,6 +5,7 @@ INSERT INTO unused_photos (id, delete_after) VALUES ($1, $2);
 DELETE FROM unused_photos WHERE id = $1;
 
 -- name: ListDueUnusedPhotos :many
-SELECT id, EXISTS (SELECT FROM order_items WHERE photo_id = unused_photos.id) AS is_on_order
+SELECT id, (EXISTS (SELECT FROM order_items WHERE photo_id = unused_photos.id)
+    OR unused_photos.id IN (SELECT substitute_photo_id FROM order_items WHERE substitute_photo_id IS NOT NULL))::boolean AS is_on_order
 FROM unused_photos WHERE delete_after <= @now::timestamptz
 ORDER BY delete_after LIMIT 500;

@@ -14,8 +14,9 @@ import {
   type ProductChanges,
   type ProductList,
 } from '../products/productList';
+import { ProductListCache } from '../products/ProductListCache';
 import type { PickedImage } from '../services/ImagePicker';
-import { baseApi, type ThunkExtra } from './baseApi';
+import { baseApi } from './baseApi';
 import { refreshTags } from './refreshTags';
 import type { AppDispatch, AppThunk, RootState } from './store';
 
@@ -47,24 +48,53 @@ async function fetchChanges(
 
 async function syncProductList(
   client: ApiClient,
+  listCache: ProductListCache,
   getList: () => ProductList | undefined,
 ): Promise<ProductList> {
+  const sinceRevision = getList()?.revision;
   try {
-    const changes = await fetchChanges(client, getList()?.revision);
+    const changes = await fetchChanges(client, sinceRevision);
     // The list is read again, because a write may have updated it during the fetch.
     const list = getList();
-    return list?.revision === changes.revision
-      ? list
-      : {
-          products: applyChanges(list?.products ?? [], changes),
-          revision: changes.revision,
-        };
+    if (list?.revision === changes.revision) {
+      return list;
+    }
+    const syncedList = {
+      products: applyChanges(list?.products ?? [], changes),
+      revision: changes.revision,
+    };
+    // The list is gone after a sign-out, and the changes alone must not be cached as a whole list.
+    if (list?.revision === sinceRevision) {
+      listCache.saveList(syncedList, changes, sinceRevision);
+    }
+    return syncedList;
   } catch (error) {
     if (toApiError(error).code === 'revision_unknown' && getList()) {
-      return syncProductList(client, () => undefined);
+      return syncProductList(client, listCache, () => undefined);
     }
     throw error;
   }
+}
+
+/** Shows the cached list, if none is in memory, and then fetches what has changed since. */
+function loadProductList(): AppThunk<Promise<ProductList>> {
+  return (dispatch, getState, { cache, client }) => {
+    const listCache = new ProductListCache(
+      cache,
+      getState().session.account?.id ?? '',
+    );
+    const getList = () => selectProductList(getState());
+    const cachedList = getList() ? undefined : listCache.loadList();
+    if (cachedList) {
+      dispatch(
+        productsApi.util.upsertQueryEntries(
+          [{ endpointName: 'listProducts', arg: undefined, value: cachedList }],
+          { keepRequestState: true },
+        ),
+      );
+    }
+    return syncProductList(client, listCache, getList);
+  };
 }
 
 function selectProductList(state: RootState): ProductList | undefined {
@@ -120,13 +150,9 @@ const storeSavedProduct = updateListAfter<unknown, Product>(product => ({
 export const productsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listProducts: build.query<ProductList, void>({
-      async queryFn(_argument, { extra, getState }) {
+      async queryFn(_argument, { dispatch }) {
         try {
-          return {
-            data: await syncProductList((extra as ThunkExtra).client, () =>
-              selectProductList(getState() as RootState),
-            ),
-          };
+          return { data: await (dispatch as AppDispatch)(loadProductList()) };
         } catch (error) {
           return { error: toApiError(error) };
         }

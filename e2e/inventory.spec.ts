@@ -1,0 +1,139 @@
+import type { Page } from '@playwright/test';
+import { expect, test as base } from './support/fixtures';
+
+const test = base.extend<{ inventory: Page }>({
+  inventory: async ({ openApp, store }, provide) => {
+    const page = await openApp(store.retailer, 'retailer', '/inventory');
+    await expect(page.getByText('6 products')).toBeVisible();
+    await provide(page);
+  },
+});
+
+const getSwitch = (page: Page, name: string) =>
+  page.getByRole('switch', { name: `${name} on sale` });
+const getStockField = (page: Page, name: string) =>
+  page.getByLabel(`Stock of ${name}`);
+const getButton = (page: Page, name: string) =>
+  page.getByRole('button', { name });
+
+async function enterStock(page: Page, name: string, text: string) {
+  await getStockField(page, name).fill(text);
+  await getStockField(page, name).press('Enter');
+}
+
+test('check 8: a stock of 0 switches the product off and locks it until stock is 1', async ({
+  inventory,
+}) => {
+  await enterStock(inventory, 'Banana', '0');
+  await expect(getSwitch(inventory, 'Banana')).not.toBeChecked();
+  await expect(getSwitch(inventory, 'Banana')).toBeDisabled();
+
+  await enterStock(inventory, 'Banana', '1');
+  await expect(getSwitch(inventory, 'Banana')).toBeEnabled();
+  await expect(getSwitch(inventory, 'Banana')).not.toBeChecked();
+});
+
+test('an order lowers the stock on screen, and a restart without the server still shows it', async ({
+  backend,
+  store,
+  inventory,
+}) => {
+  await backend.placeOrder(store);
+  await expect(getStockField(inventory, 'Whole milk 1 L')).toHaveValue('498');
+
+  await inventory.route('**/api/**', route => route.abort());
+  await inventory.reload();
+
+  await expect(getStockField(inventory, 'Whole milk 1 L')).toHaveValue('498');
+  await expect(getSwitch(inventory, 'Whole milk 1 L')).toBeDisabled();
+});
+
+test('a new name keeps the stock that sold while the form was open', async ({
+  backend,
+  store,
+  inventory,
+}) => {
+  await getButton(inventory, 'Whole milk 1 L').click();
+  await inventory.getByLabel('Name', { exact: true }).fill('Fresh milk');
+  await backend.placeOrder(store);
+  await getButton(inventory, 'Save changes').click();
+
+  await expect(getStockField(inventory, 'Fresh milk')).toHaveValue('498');
+});
+
+test('a count typed while an order arrives is refused with the current count', async ({
+  backend,
+  store,
+  inventory,
+}) => {
+  await getStockField(inventory, 'Whole milk 1 L').fill('20');
+  await backend.placeOrder(store);
+  await getStockField(inventory, 'Whole milk 1 L').press('Enter');
+
+  await expect(inventory.getByText('The stock changed to 498')).toBeVisible();
+});
+
+test('selected products are switched off until tomorrow together', async ({
+  inventory,
+}) => {
+  await getButton(inventory, 'Select').click();
+  await inventory.getByRole('checkbox', { name: 'Banana' }).click();
+  await inventory.getByRole('checkbox', { name: 'Mango' }).click();
+  await getButton(inventory, 'Switch on or off').click();
+  await getButton(inventory, 'Off until tomorrow').click();
+
+  await expect(
+    inventory.getByTestId('product-row').getByText('Off until tomorrow'),
+  ).toHaveCount(2);
+});
+
+test('a scanned barcode opens its product', async ({ inventory }) => {
+  await inventory.getByLabel('Search name or SKU').fill('0036000291452');
+  await inventory.keyboard.press('Enter');
+
+  await expect(inventory.getByLabel('Name', { exact: true })).toHaveValue(
+    'Whole milk 1 L',
+  );
+});
+
+test('a product is deleted after confirmation', async ({ inventory }) => {
+  await getButton(inventory, 'Mango').click();
+  await getButton(inventory, 'Delete product').click();
+  await inventory
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Delete product' })
+    .click();
+
+  await expect(inventory.getByText('5 products')).toBeVisible();
+});
+
+test('the first product is added with a decimal comma and a photo', async ({
+  backend,
+  openApp,
+}) => {
+  const { retailer } = await backend.createStore({ isEmpty: true });
+  const page = await openApp(retailer, 'retailer', '/inventory');
+  await getButton(page, 'Add your first product').click();
+  await page.getByLabel('Name', { exact: true }).fill('Fresh basil');
+  await page.getByLabel('SKU', { exact: true }).fill('B1');
+  await page.getByLabel('Price (USD)').fill('1,50');
+  await page.getByLabel('Stock count').fill('4');
+  await getButton(page, 'Add a photo').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose from library').click();
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'photo.png',
+    mimeType: 'image/png',
+    buffer: await page.screenshot(),
+  });
+  await expect(getButton(page, 'Change photo')).toBeVisible();
+  await getButton(page, 'Add product').last().click();
+
+  await expect(page.getByText('$1.50 · B1')).toBeVisible();
+  await expect(page.getByTestId('product-row').locator('img')).toHaveAttribute(
+    'src',
+    /size=thumbnail/,
+  );
+});
