@@ -137,3 +137,23 @@ test('the first product is added with a decimal comma and a photo', async ({
     /size=thumbnail/,
   );
 });
+
+test('scrolling reaches the last product of a long list', async ({
+  backend,
+  openApp,
+}) => {
+  const products = Array.from({ length: 250 }, (_, index) => ({
+    name: `Item ${100 + index}`,
+    sku: String(index),
+    priceMinor: 100,
+    stockCount: 1,
+  }));
+  const { retailer } = await backend.createStore({ products });
+  const page = await openApp(retailer, 'retailer', '/inventory');
+  await page.getByText('Item 100').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(page.getByText('Item 349')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+});

@@ -4,8 +4,15 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { Keyboard, type ScrollViewProps } from 'react-native';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { Keyboard, StyleSheet, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SPACING } from '../../../design-system';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
@@ -18,6 +25,8 @@ import type { Selection } from './useSelection';
 // Holding the first visible product in place would scroll new search results away from their best match.
 const SCROLL_ANCHORING = { disabled: true };
 const DRAW_DISTANCE = 120;
+// FlashList lays out every item it is given, so a keystroke gives it only the first results, and scrolling doubles them.
+const INITIAL_ROW_LIMIT = 200;
 
 function ListScrollView(props: ScrollViewProps) {
   return <KeyboardAwareScrollView bottomOffset={SPACING.xl} {...props} />;
@@ -44,6 +53,15 @@ export function ProductList({
   const navigation = useNavigation();
   const actions = useProductActions();
   const listRef = useRef<FlashListRef<Product>>(null);
+  const [grownLimit, setGrownLimit] = useState<{
+    filterKey: string;
+    rowLimit: number;
+  }>();
+  const rowLimit =
+    grownLimit?.filterKey === filterKey
+      ? grownLimit.rowLimit
+      : INITIAL_ROW_LIMIT;
+  const rows = useMemo(() => products.slice(0, rowLimit), [products, rowLimit]);
   const lastIndex = products.length - 1;
   const openProduct = useCallback(
     (productId: string) => navigation.navigate('ProductForm', { productId }),
@@ -71,11 +89,16 @@ export function ProductList({
   return (
     <FlashList
       ref={listRef}
-      data={products}
+      data={rows}
+      onEndReached={() =>
+        rowLimit < products.length &&
+        setGrownLimit({ filterKey, rowLimit: rowLimit * 2 })
+      }
+      onEndReachedThreshold={4}
       renderItem={renderProduct}
       keyExtractor={product => product.id}
       drawDistance={DRAW_DISTANCE}
-      contentContainerStyle={[useContentPadding(), header && { paddingTop: 0 }]}
+      contentContainerStyle={[useContentPadding(), header && styles.withHeader]}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       renderScrollComponent={ListScrollView}
       keyboardShouldPersistTaps="handled"
@@ -87,3 +110,5 @@ export function ProductList({
     />
   );
 }
+
+const styles = StyleSheet.create({ withHeader: { paddingTop: 0 } });
