@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Store, StoreUpdate } from '../../src/shared/api/schema.generated';
-import { addDays } from '../../src/shared/utils/wallClock';
+import { addDays } from '../../src/shared/utils/dateRange';
 import { expect } from '../support/fixtures';
 import { enterHours, OVERLAPPING_RANGES } from '../support/storeSettings';
 import {

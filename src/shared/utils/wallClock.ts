@@ -1,12 +1,6 @@
 // Wall-clock values are text in store time: a date is YYYY-MM-DD, a time HH:MM, and a date-time joins them with T.
 
-const MS_PER_DAY = 86_400_000;
-
-export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * MS_PER_DAY)
-    .toISOString()
-    .slice(0, 10);
-}
+import { addDays } from './dateRange';
 
 export function splitDateTime(dateTime: string): {
   date: string;

@@ -1,7 +1,7 @@
 import type { Store } from '../../shared/api/schema.generated';
 import { i18n } from '../../shared/i18n';
+import { addDays } from '../../shared/utils/dateRange';
 import {
-  addDays,
   formatCalendarDate,
   splitDateTime,
 } from '../../shared/utils/wallClock';

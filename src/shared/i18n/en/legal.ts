@@ -49,7 +49,7 @@ export const legal = {
       },
       account: {
         heading: 'Your account',
-        body: 'We store your name, email address, role and store, and a one-way hash of your password, never the password itself. Each signed-in device has a session and a token for its alerts. To stop password guessing, we count recent sign-in attempts by email address and network address, and remember the devices that you have signed in on.',
+        body: 'We store your name, email address, role and store, and a one-way hash of your password, never the password itself. Each signed-in device has a session and a token for its alerts. To stop password guessing, we count recent sign-in attempts by email address and network address.',
       },
       store: {
         heading: 'Your store and team',
@@ -65,7 +65,7 @@ export const legal = {
       },
       device: {
         heading: 'On this device',
-        body: 'The app keeps your sign-in in the device’s secure storage, a copy of your latest lists for offline reading, and your preferences. Signing out removes the sign-in and the lists. The camera, photos and files are used only when you choose one to add, and something leaves through the share sheet only when you share it. The app doesn’t read your location or contacts.',
+        body: 'The app keeps your sign-in in the device’s secure storage, a copy of your latest lists for offline reading, and your preferences. Signing out removes the sign-in and the lists, and leaves a token that marks this device as one you have used. The camera, photos and files are used only when you choose one to add, and something leaves through the share sheet only when you share it. The app doesn’t read your location or contacts.',
       },
       retention: {
         heading: 'How long we keep it',

@@ -13,7 +13,8 @@ import {
   TextField,
 } from '../../../design-system';
 import type { SpecialDate } from '../../../shared/api/schema.generated';
-import { addDays, formatCalendarDate } from '../../../shared/utils/wallClock';
+import { addDays } from '../../../shared/utils/dateRange';
+import { formatCalendarDate } from '../../../shared/utils/wallClock';
 import { DateTimeField } from '../../elements/DateTimeField';
 import { RangesEditor } from './RangesEditor';
 import { appendRange } from './settingsForm';

@@ -14,7 +14,8 @@ import {
   SPACING,
 } from '../../../design-system';
 import type { SpecialDate } from '../../../shared/api/schema.generated';
-import { addDays, formatCalendarDate } from '../../../shared/utils/wallClock';
+import { addDays } from '../../../shared/utils/dateRange';
+import { formatCalendarDate } from '../../../shared/utils/wallClock';
 import { formatRanges } from './hoursText';
 import { SpecialDateSheet } from './SpecialDateSheet';
 import type { SectionProps } from './useRowScroll';
