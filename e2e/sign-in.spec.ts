@@ -47,3 +47,17 @@ test('the session survives a restart after the access token has expired', async 
 
   await expect(page.getByTestId('order-1001')).toBeVisible();
 });
+
+test('a sign-out survives a restart', async ({ store, openApp }) => {
+  const page = await openApp(store.retailer, 'retailer', '/help');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+  await expect(page.getByText('Sign in to your store')).toBeVisible();
+
+  await page.goto('/home');
+
+  await expect(page.getByText('Sign in to your store')).toBeVisible();
+});

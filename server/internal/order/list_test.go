@@ -108,14 +108,18 @@ func TestHistorySearchMatchesNumberOrStartOfName(t *testing.T) {
 		store.AsMarketplace.Post(store.GetMarketplacePath("/orders"), request).RequireSuccess()
 	}
 
-	for search, expectedNumbers := range map[string][]string{
-		"1002":  {"1002"},
-		"#1002": {"1002"},
-		" AMI ": {"1005", "1003", "1001"},
-		"%":     {},
-		"9999":  {},
+	for _, testCase := range []struct {
+		search          string
+		expectedNumbers []string
+	}{
+		{"1002", []string{"1002"}},
+		{"#1002", []string{"1002"}},
+		{" AMI ", []string{"1005", "1003", "1001"}},
+		{"%", []string{}},
+		{"9999", []string{}},
 	} {
-		assert.Equal(t, expectedNumbers, listOrderNumbers(store.AsRetailer, "tab=history&search="+url.QueryEscape(search)), search)
+		actualNumbers := listOrderNumbers(store.AsRetailer, "tab=history&search="+url.QueryEscape(testCase.search))
+		assert.Equal(t, testCase.expectedNumbers, actualNumbers, testCase.search)
 	}
 }
 
