@@ -105,7 +105,7 @@ defineScene('order-timeline', async context => {
     avocados: 'substituted',
   });
   await getButton(page, 'Add 5 minutes').click();
-  await getButton(page, 'Cancel order').scrollIntoViewIfNeeded();
+  await page.getByTestId('order-timeline').scrollIntoViewIfNeeded();
   return page;
 });
 

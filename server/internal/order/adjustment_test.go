@@ -42,6 +42,16 @@ func TestLedgerRecordsAdjustedTotal(t *testing.T) {
 		"SELECT array_agg(amount_minor ORDER BY type) FROM wallet_transactions"))
 }
 
+func TestMarketplaceFeedReportsAdjustedTotal(t *testing.T) {
+	store := startPickingStore(t)
+	store.adjustFirstLine(store.createOrder(api.OrderStatusAccepted), 2, store.pear)
+	store.server.AdvanceClock(0)
+
+	entries := apitest.Decode[api.OrderFeedPage](store.AsMarketplace.Get("/marketplace/order-changes")).Items
+
+	assert.EqualValues(t, 1010, entries[len(entries)-1].TotalMinor)
+}
+
 func TestUndoRestoresTotalAndSubstituteStock(t *testing.T) {
 	store := startPickingStore(t)
 	order := store.adjustFirstLine(store.createOrder(api.OrderStatusPreparing), 1, store.pear)

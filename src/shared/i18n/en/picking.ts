@@ -57,6 +57,7 @@ export const picking = {
   },
   checklist: {
     aisle: 'Aisle {{aisle}}',
+    doneCount: '{{pickedCount}} of {{count}} done',
     otherItems: 'Other items',
     timeLeft: '{{minutes}} min left',
     overdue: '{{minutes}} min over',

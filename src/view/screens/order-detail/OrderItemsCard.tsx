@@ -30,6 +30,7 @@ export function OrderItemsCard({ order }: { order: Order }) {
           <OrderItemRow
             key={item.id}
             item={item}
+            isPreparing={order.status === 'preparing'}
             onOpenOptions={
               isEditable ? () => setSelectedItemId(item.id) : undefined
             }
@@ -65,9 +66,11 @@ export function OrderItemsCard({ order }: { order: Order }) {
 
 function OrderItemRow({
   item,
+  isPreparing,
   onOpenOptions,
 }: {
   item: OrderItem;
+  isPreparing: boolean;
   onOpenOptions?: () => void;
 }) {
   const { t } = useTranslation();
@@ -78,7 +81,7 @@ function OrderItemRow({
       t('picking.item.found', { foundQty: item.foundQty, qty: item.qty }),
     item.preference === 'remove' && t('picking.preference.remove'),
     item.note && t('orders.item.note', { note: item.note }),
-    item.picked && onOpenOptions && t('orders.item.picked'),
+    item.picked && isPreparing && t('orders.item.picked'),
     item.productSwitchedOff && t('orders.item.switchedOff'),
   ].filter(Boolean);
   const isMissing = getFoundQty(item) === 0;

@@ -14,10 +14,16 @@ export function PickingSummary({ order }: { order: Order }) {
   const formatters = useFormatters();
   const isPicking = order.status === 'preparing';
   const pickedCount = countResolvedItems(order);
-  const progress = t('orders.progress.pickedCount', {
-    pickedCount,
-    count: order.items.length,
-  });
+  const hasUnavailableItem = order.items.some(item => item.unavailable);
+  const progress = t(
+    hasUnavailableItem
+      ? 'picking.checklist.doneCount'
+      : 'orders.progress.pickedCount',
+    {
+      pickedCount,
+      count: order.items.length,
+    },
+  );
   return (
     <SummaryCard>
       <Row wrap justify="space-between" gap="sm">
