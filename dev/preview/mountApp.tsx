@@ -7,6 +7,7 @@ import { createFakeServices } from '../stand-ins/createFakeServices';
 /** Runs the app in the browser, against the real API behind Vite's proxy. */
 export function mountApp(container: HTMLElement): void {
   enableScreens(); // Hides inactive screens, as the phone does.
+  document.fonts.forEach(font => font.load()); // A phone has its fonts offline too.
   const services = createFakeServices(
     createXhrNetwork(`${location.origin}/api`),
     localStorage,
