@@ -26,14 +26,15 @@ CREATE FUNCTION current_member_id() RETURNS uuid LANGUAGE sql STABLE PARALLEL SA
 AS $$ SELECT nullif(current_setting('pickbay.member_id', true), '')::uuid $$;
 
 -- Confines the retailer role to the current store. The system role is confined too whenever a store is set.
+-- The subquery evaluates the setting once per statement, not once per row.
 -- +goose StatementBegin
 CREATE FUNCTION isolate_by_store(table_name regclass, store_column name DEFAULT 'store_id')
 RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
     EXECUTE format('ALTER TABLE %s ENABLE ROW LEVEL SECURITY', table_name);
-    EXECUTE format('CREATE POLICY retailer_store ON %s TO pickbay_retailer USING (%I = current_store_id())',
+    EXECUTE format('CREATE POLICY retailer_store ON %s TO pickbay_retailer USING (%I = (SELECT current_store_id()))',
         table_name, store_column);
-    EXECUTE format('CREATE POLICY system_store ON %s TO pickbay_system USING (coalesce(%I = current_store_id(), true))',
+    EXECUTE format('CREATE POLICY system_store ON %s TO pickbay_system USING (coalesce(%I = (SELECT current_store_id()), true))',
         table_name, store_column);
 END $$;
 -- +goose StatementEnd

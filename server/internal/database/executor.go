@@ -20,16 +20,15 @@ type batchSender interface {
 }
 
 // executor implements db.DBTX. It sends each statement in one round trip together with its preamble:
-// the BEGIN or the change of role that must precede it.
+// the BEGIN, the queued statements or the change of role that must precede it.
 type executor struct {
-	sender        batchSender
-	queuePreamble func(batch *pgx.Batch)
+	sender       batchSender
+	takePreamble func() *pgx.Batch
 }
 
 // sendStatement returns results that are positioned at the statement's own result.
 func (e executor) sendStatement(ctx context.Context, sql string, arguments []any) (pgx.BatchResults, error) {
-	batch := &pgx.Batch{}
-	e.queuePreamble(batch)
+	batch := e.takePreamble()
 	preambleLength := batch.Len()
 	batch.Queue(sql, arguments...)
 

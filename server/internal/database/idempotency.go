@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"context"
 	"crypto/sha256"
-	"encoding/binary"
 	"encoding/json"
 	"fmt"
 
@@ -15,6 +14,10 @@ import (
 )
 
 // Idempotency identifies one request across its retries.
+//
+// A write stores its result under the key, in the transaction of its effects. A retry therefore always fails:
+// either its own rules refuse it, or the key's uniqueness does. Only then is the stored result looked up,
+// so a first attempt pays for no lookup.
 type Idempotency struct {
 	keyHash     [sha256.Size]byte
 	requestHash [sha256.Size]byte
@@ -28,42 +31,30 @@ func NewIdempotency(accountID uuid.UUID, route, key string, body []byte) *Idempo
 	}
 }
 
-func (i *Idempotency) getLockID() int64 {
-	return int64(binary.BigEndian.Uint32(i.keyHash[:]))
-}
-
-// runOnce stores the result of write in the same transaction as its effects, and replays it on a retry.
-// A refused request stores nothing, because it has no effects to protect.
-func runOnce[T any](ctx context.Context, tx *Tx, write func(tx *Tx) (T, error)) (result T, err error) {
-	idempotency := tx.Caller.Idempotency
-	if idempotency == nil {
-		return write(tx)
-	}
-
-	stored, err := tx.AsSystem().GetIdempotencyKey(ctx, idempotency.keyHash[:])
-	if err == nil {
-		if !bytes.Equal(stored.RequestHash, idempotency.requestHash[:]) {
-			return result, apperror.NewInvalidField("Idempotency-Key", "idempotency_key_reused",
-				"Idempotency-Key was already used with a different body")
-		}
-		err = json.Unmarshal(stored.Response, &result)
-		return result, err
-	}
-	if !IsNoRows(err) {
-		return result, fmt.Errorf("read idempotency key: %w", err)
-	}
-
-	if result, err = write(tx); err != nil {
-		return result, err
-	}
+func (i *Idempotency) storeResult(ctx context.Context, tx *Tx, result any) error {
 	response, err := json.Marshal(result)
 	if err != nil {
-		return result, fmt.Errorf("encode idempotent response: %w", err)
+		return fmt.Errorf("encode idempotent response: %w", err)
 	}
-	return result, tx.AsSystem().InsertIdempotencyKey(ctx, db.InsertIdempotencyKeyParams{
-		KeyHash:     idempotency.keyHash[:],
-		RequestHash: idempotency.requestHash[:],
+	return tx.QueueAsSystem().InsertIdempotencyKey(ctx, db.InsertIdempotencyKeyParams{
+		KeyHash:     i.keyHash[:],
+		RequestHash: i.requestHash[:],
 		Response:    response,
 		CreatedAt:   tx.Now,
 	})
+}
+
+// replayResult decodes an earlier attempt's result into result. Without such an attempt it returns writeErr.
+func (i *Idempotency) replayResult(ctx context.Context, queries *db.Queries, writeErr error, result any) error {
+	stored, err := queries.GetIdempotencyKey(ctx, i.keyHash[:])
+	switch {
+	case IsNoRows(err):
+		return writeErr
+	case err != nil:
+		return fmt.Errorf("read idempotency key: %w", err)
+	case !bytes.Equal(stored.RequestHash, i.requestHash[:]):
+		return apperror.NewInvalidField("Idempotency-Key", "idempotency_key_reused", "Idempotency-Key was already used with a different body")
+	default:
+		return json.Unmarshal(stored.Response, result)
+	}
 }

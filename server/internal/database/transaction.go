@@ -6,14 +6,12 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 
-	"pickbay/server/internal/apperror"
 	"pickbay/server/internal/db"
 	"pickbay/server/internal/live"
 )
-
-const rollbackTimeout = 5 * time.Second
 
 // Tx is one transaction on behalf of a Caller.
 type Tx struct {
@@ -23,7 +21,9 @@ type Tx struct {
 	// Now is the transaction's time. WriteStore reads it once it holds the lock.
 	Now time.Time
 
-	connection  *pgxpool.Conn
+	connection *pgxpool.Conn
+	// queue holds the statements that travel with the next round trip, and activeRole is the role after them.
+	queue       *pgx.Batch
 	activeRole  Role
 	events      []live.Event
 	afterCommit []func()
@@ -39,6 +39,12 @@ func (tx *Tx) AsSystem() *db.Queries {
 	return db.New(tx.newExecutor(RoleSystem))
 }
 
+// QueueAsSystem is AsSystem for an :exec query whose error needs no handling of its own. The statement travels with
+// the next one, or with the commit, which then reports its error. That saves a round trip.
+func (tx *Tx) QueueAsSystem() *db.Queries {
+	return db.New(queueingExecutor{executor: tx.newExecutor(RoleSystem), tx: tx})
+}
+
 // Publish sends event to the store's streams once the transaction has committed.
 func (tx *Tx) Publish(event live.Event) {
 	tx.events = append(tx.events, event)
@@ -50,82 +56,46 @@ func (tx *Tx) AfterCommit(callback func()) {
 }
 
 func (tx *Tx) newExecutor(role Role) executor {
-	return executor{sender: tx.connection, queuePreamble: func(batch *pgx.Batch) {
-		if tx.activeRole == "" {
-			batch.Queue("BEGIN")
-		}
-		if tx.activeRole != role {
-			queueCaller(batch, role, tx.Caller)
-			tx.activeRole = role
-		}
+	return executor{sender: tx.connection, takePreamble: func() *pgx.Batch {
+		tx.queueRole(role)
+		return tx.takeQueue()
 	}}
 }
 
-// WriteStore runs write in a transaction that holds the row lock of the caller's store.
-// The lock serialises the store's writes, so write can check and then update without a race.
-// A request with an Idempotency-Key gets the stored result of its first attempt.
-func WriteStore[T any](ctx context.Context, database *Database, caller Caller, write func(tx *Tx) (T, error)) (T, error) {
-	return transact(ctx, database, caller, func(tx *Tx) (result T, err error) {
-		tx.Store, err = tx.AsSystem().LockStore(ctx, caller.StoreID)
-		if IsNoRows(err) {
-			return result, apperror.NewNotFound("store", caller.StoreID)
+func (tx *Tx) queueRole(role Role) {
+	if tx.activeRole != role {
+		queueCaller(tx.queue, role, tx.Caller)
+		tx.activeRole = role
+	}
+}
+
+func (tx *Tx) takeQueue() *pgx.Batch {
+	queue := tx.queue
+	tx.queue = &pgx.Batch{}
+	return queue
+}
+
+// queueingExecutor queues a statement without a result, and runs any other at once.
+type queueingExecutor struct {
+	executor
+	tx *Tx
+}
+
+func (e queueingExecutor) Exec(_ context.Context, sql string, arguments ...any) (pgconn.CommandTag, error) {
+	e.tx.queueRole(RoleSystem)
+	e.tx.queue.Queue(sql, arguments...)
+	return pgconn.CommandTag{}, nil
+}
+
+func (tx *Tx) commit(ctx context.Context) error {
+	tx.queue.Queue("COMMIT").Exec(func(tag pgconn.CommandTag) error {
+		if tag.String() == "ROLLBACK" {
+			return pgx.ErrTxCommitRollback
 		}
-		if err != nil {
-			return result, fmt.Errorf("lock store %s: %w", caller.StoreID, err)
-		}
-		tx.Now = database.readClock()
-		return runOnce(ctx, tx, write)
+		return nil
 	})
-}
-
-// Write is WriteStore without the store lock and without events, for a write outside any existing store.
-func Write[T any](ctx context.Context, database *Database, caller Caller, write func(tx *Tx) (T, error)) (T, error) {
-	return transact(ctx, database, caller, func(tx *Tx) (result T, err error) {
-		tx.Now = database.readClock()
-		if caller.Idempotency != nil {
-			if err := tx.AsSystem().LockIdempotencyKey(ctx, caller.Idempotency.getLockID()); err != nil {
-				return result, fmt.Errorf("lock idempotency key: %w", err)
-			}
-		}
-		return runOnce(ctx, tx, write)
-	})
-}
-
-func transact[T any](ctx context.Context, database *Database, caller Caller, run func(tx *Tx) (T, error)) (T, error) {
-	var zero T
-	connection, err := database.pool.Acquire(ctx)
-	if err != nil {
-		return zero, fmt.Errorf("acquire connection: %w", err)
+	if err := tx.connection.SendBatch(ctx, tx.takeQueue()).Close(); err != nil {
+		return fmt.Errorf("commit: %w", err)
 	}
-	// The pool discards a connection that is released inside a transaction, which covers a panic or a failed rollback.
-	defer connection.Release()
-
-	tx := &Tx{Caller: caller, connection: connection}
-	result, err := run(tx)
-	if err != nil {
-		rollbackCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), rollbackTimeout)
-		defer cancel()
-		_, _ = connection.Exec(rollbackCtx, "ROLLBACK")
-		return zero, err
-	}
-	tag, err := connection.Exec(ctx, "COMMIT")
-	if err != nil {
-		return zero, fmt.Errorf("commit: %w", err)
-	}
-	if tag.String() == "ROLLBACK" {
-		return zero, pgx.ErrTxCommitRollback
-	}
-
-	if tx.Store.Revision > 0 {
-		database.publisher.Publish(live.Message{StoreID: tx.Store.ID, Revision: tx.Store.Revision, Events: tx.events})
-	}
-	for _, callback := range tx.afterCommit {
-		callback()
-	}
-	return result, nil
-}
-
-// readClock truncates to milliseconds, which PostgreSQL and JavaScript both represent exactly.
-func (d *Database) readClock() time.Time {
-	return d.clock.Now().UTC().Truncate(time.Millisecond)
+	return nil
 }

@@ -2,9 +2,6 @@
 -- The revision orders a store's events without gaps; a sequence would commit out of order.
 UPDATE stores SET revision = revision + 1 WHERE id = $1 RETURNING *;
 
--- name: LockIdempotencyKey :exec
-SELECT pg_advisory_xact_lock(@lock_id::bigint);
-
 -- name: GetIdempotencyKey :one
 SELECT request_hash, response FROM idempotency_keys WHERE key_hash = $1;
 

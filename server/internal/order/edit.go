@@ -46,7 +46,7 @@ func (s *Service) editOrder(ctx context.Context, caller database.Caller, orderID
 func (e *editor) saveOrder(ctx context.Context) error {
 	order := e.order
 	order.Revision = e.tx.Store.Revision
-	err := e.tx.AsSystem().UpdateOrder(ctx, db.UpdateOrderParams{
+	err := e.tx.QueueAsSystem().UpdateOrder(ctx, db.UpdateOrderParams{
 		ID:               order.ID,
 		Revision:         order.Revision,
 		Status:           order.Status,
@@ -90,7 +90,7 @@ func (e *editor) appendEvent(ctx context.Context, from *api.OrderStatus, account
 		AccountID:  accountID,
 		OccurredAt: e.tx.Now,
 	}
-	if err := e.tx.AsSystem().InsertOrderEvent(ctx, db.InsertOrderEventParams(event)); err != nil {
+	if err := e.tx.QueueAsSystem().InsertOrderEvent(ctx, db.InsertOrderEventParams(event)); err != nil {
 		return fmt.Errorf("insert event of order %s: %w", e.order.ID, err)
 	}
 	e.order.events = append(e.order.events, event)

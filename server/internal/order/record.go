@@ -60,19 +60,30 @@ func (r reader) loadRecords(ctx context.Context, rows []db.Order) ([]record, err
 	if err != nil {
 		return nil, fmt.Errorf("list order items: %w", err)
 	}
-	for _, item := range items {
-		parent := recordsByID[item.OrderID]
-		parent.items = append(parent.items, item)
+	for orderID, orderItems := range groupByOrder(items, func(item *db.OrderItem) uuid.UUID { return item.OrderID }) {
+		recordsByID[orderID].items = orderItems
 	}
 	events, err := r.listEvents(ctx, orderIDs)
 	if err != nil {
 		return nil, fmt.Errorf("list order events: %w", err)
 	}
-	for _, event := range events {
-		parent := recordsByID[event.OrderID]
-		parent.events = append(parent.events, event)
+	for orderID, orderEvents := range groupByOrder(events, func(event *db.OrderEvent) uuid.UUID { return event.OrderID }) {
+		recordsByID[orderID].events = orderEvents
 	}
 	return records, nil
+}
+
+// groupByOrder splits rows that are sorted by order, without copying them.
+func groupByOrder[Row any](rows []Row, getOrderID func(*Row) uuid.UUID) map[uuid.UUID][]Row {
+	groups := map[uuid.UUID][]Row{}
+	for start, end := 0, 0; start < len(rows); start = end {
+		orderID := getOrderID(&rows[start])
+		for end < len(rows) && getOrderID(&rows[end]) == orderID {
+			end++
+		}
+		groups[orderID] = rows[start:end:end]
+	}
+	return groups
 }
 
 func (r reader) getOrder(ctx context.Context, orderID uuid.UUID) (db.Order, error) {

@@ -44,7 +44,7 @@ func (s *StreamSender) Send(ctx context.Context, tx *database.Tx, devices []Devi
 	if err != nil {
 		return fmt.Errorf("encode push message: %w", err)
 	}
-	err = tx.AsSystem().InsertPushMessage(ctx, db.InsertPushMessageParams{
+	err = tx.QueueAsSystem().InsertPushMessage(ctx, db.InsertPushMessageParams{
 		ID:         message.ID,
 		StoreID:    tx.Store.ID,
 		Revision:   tx.Store.Revision,

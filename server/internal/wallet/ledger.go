@@ -17,7 +17,7 @@ import (
 // PostEarningAndFee credits a completed order's total and debits the store's fee on it.
 // A unique index refuses a second posting for the same order.
 func PostEarningAndFee(ctx context.Context, tx *database.Tx, orderID uuid.UUID, totalMinor int64) error {
-	err := tx.AsSystem().InsertEarningAndFee(ctx, db.InsertEarningAndFeeParams{
+	err := tx.QueueAsSystem().InsertEarningAndFee(ctx, db.InsertEarningAndFeeParams{
 		EarningID:    database.NewID(),
 		FeeID:        database.NewID(),
 		StoreID:      tx.Store.ID,
