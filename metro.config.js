@@ -18,6 +18,8 @@ function createDirectoryPattern(name) {
 const defaultConfig = getDefaultConfig(__dirname);
 
 module.exports = mergeConfig(defaultConfig, {
+  // Babel inlines this variable, and Metro's transform cache would otherwise keep the previous value.
+  cacheVersion: `api:${process.env.PICKBAY_API_URL ?? ''}`,
   resolver: {
     blockList: [
       defaultConfig.resolver.blockList,

@@ -91,6 +91,8 @@ function buildPlatform(platform) {
   );
 }
 
+// These bundles are only checked, never installed, so a reserved name will do.
+process.env.PICKBAY_API_URL ??= 'https://api.pickbay.example';
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
 buildPlatform('ios');
 buildPlatform('android');

@@ -11,6 +11,8 @@ export class RealmPreferenceStorage implements PreferenceStorage {
   private readonly realm = new Realm({
     path: 'preferences.realm',
     schema: [PREFERENCE_SCHEMA],
+    // A phone restored from a backup then starts signed out: see EncryptedTokenStorage.
+    excludeFromIcloudBackup: true,
   });
 
   getValue(key: string): string | null {

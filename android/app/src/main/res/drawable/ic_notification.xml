@@ -4,7 +4,7 @@
   android:viewportWidth="24"
   android:viewportHeight="24">
   <path
-    android:pathData="M2,10 H22 M4,10 L6,20 H18 L20,10 M6,10 L10,4 M18,10 L14,4 M10,14 V16 M14,14 V16"
+    android:pathData="M15,11 l-1,9 M19,11 l-4,-7 M2,11 h20 M3.5,11 l1.6,7.4 a2,2 0 0 0 2,1.6 h9.8 a2,2 0 0 0 2,-1.6 l1.7,-7.4 M4.5,15.5 h15 M5,11 l4,-7 M9,11 l1,9"
     android:strokeColor="#FFFFFF"
     android:strokeLineCap="round"
     android:strokeLineJoin="round"
