@@ -44,7 +44,7 @@ export function RetailerTabs() {
         <Tab.Screen name="Orders" component={OrdersScreen} />
         <Tab.Screen name="Store" component={StoreScreen} />
         <Tab.Screen name="Inventory" component={InventoryScreen} />
-      <Tab.Screen name="Team" component={TeamScreen} />
+        <Tab.Screen name="Team" component={TeamScreen} />
         <Tab.Screen name="Wallet" component={WalletScreen} />
       </Tab.Navigator>
     </TabLeaveContext>
