@@ -1,17 +1,5 @@
-import type { Page } from '@playwright/test';
+import { API_REQUESTS, getOfflineBanner, getOrderCard } from './support/device';
 import { expect, test } from './support/fixtures';
-
-const API_REQUESTS = '**/api/**';
-
-function getOfflineBanner(page: Page) {
-  return page
-    .getByText('Offline, showing last update')
-    .filter({ visible: true });
-}
-
-function getOrderCard(page: Page, orderNumber: string) {
-  return page.getByTestId(`order-${orderNumber}`).filter({ visible: true });
-}
 
 test('check 10: airplane mode shows the banner, keeps the list and disables Accept', async ({
   backend,
@@ -84,4 +72,46 @@ test('the cached list shows on launch before the server has answered', async ({
   await page.reload();
 
   await expect(getOrderCard(page, order.number)).toBeVisible();
+});
+
+test('an open order can be read after a cold start with no network', async ({
+  backend,
+  store,
+  openApp,
+}) => {
+  const order = await backend.advanceOrder(
+    store,
+    await backend.placeOrder(store),
+    'preparing',
+  );
+  const page = await openApp(store.retailer, 'retailer');
+  await page.waitForFunction(() =>
+    Object.keys(localStorage).some(key => key.includes('"active"')),
+  );
+
+  await page.route(API_REQUESTS, route => route.abort());
+  await page.goto(`/orders/${order.id}`);
+
+  await expect(getOfflineBanner(page)).toBeVisible();
+  await expect(
+    page.getByText(store.products[0]!.name).filter({ visible: true }),
+  ).toBeVisible();
+});
+
+test('a slow server shows Retry after 15 s', async ({ store, openApp }) => {
+  const page = await openApp(store.retailer, 'retailer', '/orders');
+  await page.route('**/api/orders?tab=cancelled*', () => undefined);
+
+  await page
+    .getByText('Cancelled', { exact: true })
+    .filter({ visible: true })
+    .click();
+
+  await expect(
+    page.getByRole('progressbar', { name: 'Loading' }),
+  ).toBeVisible();
+  await expect(
+    page.getByText('The server is taking too long to answer.'),
+  ).toBeVisible({ timeout: 30_000 });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
 });

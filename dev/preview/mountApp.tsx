@@ -3,6 +3,7 @@ import { enableScreens } from 'react-native-screens';
 import { App } from '../../src/App';
 import { createXhrNetwork } from '../../src/shared/api/xhrNetwork';
 import { createFakeServices } from '../stand-ins/createFakeServices';
+import { exposeAlertServices } from './exposeAlertServices';
 
 /** Runs the app in the browser, against the real API behind Vite's proxy. */
 export function mountApp(container: HTMLElement): void {
@@ -12,5 +13,6 @@ export function mountApp(container: HTMLElement): void {
     createXhrNetwork(`${location.origin}/api`),
     localStorage,
   );
+  exposeAlertServices(services);
   createRoot(container).render(<App services={services} />);
 }

@@ -4,7 +4,7 @@ import {
   DefaultTheme,
   NavigationContainer,
 } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { Fragment, useEffect, useMemo } from 'react';
 import { PageBackground, ToastProvider, useTheme } from '../design-system';
 import { AccountContext } from '../hooks/useAccount';
 import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
@@ -14,6 +14,10 @@ import {
   selectIsSessionRestored,
 } from '../shared/redux/sessionSlice';
 import { restoreSession } from '../shared/redux/sessionThunks';
+import {
+  PickerAlerts,
+  RetailerAlerts,
+} from '../view/elements/alerts/AccountAlerts';
 import { LINKING } from './linking';
 import { PickerNavigator } from './PickerNavigator';
 import { RetailerNavigator } from './RetailerNavigator';
@@ -23,6 +27,11 @@ const NAVIGATORS = {
   signedOut: SignedOutNavigator,
   picker: PickerNavigator,
   retailer: RetailerNavigator,
+};
+const ALERTS = {
+  signedOut: Fragment,
+  picker: PickerAlerts,
+  retailer: RetailerAlerts,
 };
 const DOCUMENT_TITLE = { enabled: false };
 
@@ -50,6 +59,7 @@ export function RootNavigator() {
   }
   const role = account?.role ?? 'signedOut';
   const Navigator = NAVIGATORS[role];
+  const Alerts = ALERTS[role];
   // The key discards every screen, sheet and toast of the previous account.
   return (
     <AccountContext key={accountId} value={account}>
@@ -60,7 +70,9 @@ export function RootNavigator() {
       >
         <ToastProvider>
           <BottomSheetModalProvider>
-            <Navigator />
+            <Alerts>
+              <Navigator />
+            </Alerts>
           </BottomSheetModalProvider>
         </ToastProvider>
       </NavigationContainer>

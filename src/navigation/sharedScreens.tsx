@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AlertSettingsScreen } from '../view/screens/alert-settings/AlertSettingsScreen';
 import { HelpScreen } from '../view/screens/help/HelpScreen';
 import { LegalScreen } from '../view/screens/help/LegalScreen';
 import { SupportScreen } from '../view/screens/help/SupportScreen';
@@ -13,6 +14,11 @@ export const PUBLIC_SCREENS: ReactElement[] = [
 
 /** The screens of both roles. */
 export const ACCOUNT_SCREENS: ReactElement[] = [
+  <Stack.Screen
+    key="AlertSettings"
+    name="AlertSettings"
+    component={AlertSettingsScreen}
+  />,
   <Stack.Screen key="Help" name="Help" component={HelpScreen} />,
   <Stack.Screen key="Support" name="Support" component={SupportScreen} />,
 

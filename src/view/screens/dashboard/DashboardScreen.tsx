@@ -2,6 +2,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useGetDashboardQuery } from '../../../shared/redux/dashboardApi';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { refreshTags } from '../../../shared/redux/refreshTags';
+import { AlertSetupBanner } from '../../elements/alerts/AlertSetupBanner';
 import { HelpButton } from '../../elements/HelpButton';
 import { QueryContent } from '../../elements/QueryContent';
 import { Screen } from '../../elements/Screen';
@@ -33,6 +34,7 @@ export function DashboardScreen() {
       }
     >
       <ScrollContent onRefresh={refreshDashboard}>
+        <AlertSetupBanner />
         <QueryContent query={query} skeleton={['summary', 'card', 'card']}>
           {dashboard => <DashboardContent dashboard={dashboard} />}
         </QueryContent>

@@ -1,0 +1,129 @@
+import { AxiosError } from 'axios';
+import { createFakeServices } from '../../../dev/stand-ins/createFakeServices';
+import { createMemoryBackend } from '../../../dev/stand-ins/KeyValueStorage';
+import { FakeApiServer } from '../../../dev/stand-ins/server/FakeApiServer';
+import { createOrder } from '../../../dev/stand-ins/server/sampleData';
+import { createSession, USERS } from '../../../dev/stand-ins/server/users';
+import { readCachedValue, writeCachedValue } from './offlineCache';
+import { ordersApi, type OrderListQuery } from './ordersApi';
+import { restoreSession, signIn, signOut } from './sessionThunks';
+import { createStore, type AppStore } from './store';
+
+const RETAILER_ID = USERS.retailer.account.id;
+const PICKER_LOGIN = {
+  email: USERS.picker.account.email,
+  password: USERS.picker.password,
+  role: 'picker',
+} as const;
+
+async function createDevice() {
+  const server = new FakeApiServer();
+  server.data.ordersByTab.pending = [createOrder({ id: 'cached' })];
+  const services = createFakeServices(server, createMemoryBackend());
+  await services.tokenStorage.saveSession(createSession('retailer'));
+  return {
+    server,
+    services,
+    disconnect: () =>
+      server.setFailure('GET /orders', new AxiosError('Network Error')),
+    async launchApp() {
+      const store = createStore(services);
+      await store.dispatch(restoreSession());
+      return store;
+    },
+  };
+}
+
+async function fetchOrderIds(
+  store: AppStore,
+  query: OrderListQuery = { tab: 'pending' },
+) {
+  const { data } = await store.dispatch(
+    ordersApi.endpoints.listOrders.initiate(query),
+  );
+  return data?.pages.flatMap(page => page.items.map(({ id }) => id));
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('a list is restored on a cold start with no network', async () => {
+  const { launchApp, disconnect } = await createDevice();
+  await fetchOrderIds(await launchApp());
+  disconnect();
+
+  expect(await fetchOrderIds(await launchApp())).toEqual(['cached']);
+});
+
+test('the answer of the server replaces the restored list', async () => {
+  const { server, launchApp } = await createDevice();
+  await fetchOrderIds(await launchApp());
+  server.data.ordersByTab.pending = [createOrder({ id: 'fresh' })];
+
+  expect(await fetchOrderIds(await launchApp())).toEqual(['fresh']);
+});
+
+test('a search is not stored', async () => {
+  const { launchApp, disconnect } = await createDevice();
+  await fetchOrderIds(await launchApp(), { tab: 'pending', search: 'Amira' });
+  disconnect();
+
+  expect(
+    await fetchOrderIds(await launchApp(), { tab: 'pending', search: 'Amira' }),
+  ).toBeUndefined();
+});
+
+test('the next account on the device sees no row of the previous one', async () => {
+  const { launchApp, disconnect } = await createDevice();
+  const store = await launchApp();
+  await fetchOrderIds(store);
+
+  await store.dispatch(signOut());
+  await store.dispatch(signIn(PICKER_LOGIN));
+  disconnect();
+
+  expect(await fetchOrderIds(store)).toBeUndefined();
+});
+
+test('signing out erases the stored values', async () => {
+  const { services, launchApp } = await createDevice();
+  const store = await launchApp();
+  store.dispatch(writeCachedValue(RETAILER_ID, 'products', ['milk']));
+
+  await store.dispatch(signOut());
+
+  expect(services.listCache.getValue('products')).toBeNull();
+});
+
+test('a late write of the previous account is dropped', async () => {
+  const { services, launchApp } = await createDevice();
+  const store = await launchApp();
+  await store.dispatch(signOut());
+  await store.dispatch(signIn(PICKER_LOGIN));
+
+  store.dispatch(writeCachedValue(RETAILER_ID, 'products', ['milk']));
+
+  expect(services.listCache.getValue('products')).toBeNull();
+});
+
+test('a plain value survives a restart', async () => {
+  const { launchApp } = await createDevice();
+  (await launchApp()).dispatch(
+    writeCachedValue(RETAILER_ID, 'products', ['milk']),
+  );
+
+  expect(
+    (await launchApp()).dispatch(readCachedValue(RETAILER_ID, 'products')),
+  ).toEqual(['milk']);
+});
+
+test('a full disk does not fail the query', async () => {
+  const { services, launchApp } = await createDevice();
+  const store = await launchApp();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  jest.spyOn(services.listCache, 'setValue').mockImplementation(() => {
+    throw new Error('No space left on device');
+  });
+
+  expect(await fetchOrderIds(store)).toEqual(['cached']);
+});
