@@ -6,6 +6,7 @@ import { ordersApi } from './ordersApi';
 import type { sessionSlice } from './sessionSlice';
 import type { AppThunk } from './store';
 import { storeApi } from './storeApi';
+import { teamApi } from './teamApi';
 import { walletApi } from './walletApi';
 
 /** The queries that can be read offline. Each must have few distinct arguments, because nothing is evicted. */
@@ -13,6 +14,7 @@ const CACHED_ENDPOINTS = [
   dashboardApi.endpoints.getDashboard,
   ordersApi.endpoints.listOrders,
   storeApi.endpoints.getHours,
+  teamApi.endpoints.listTeamMembers,
   walletApi.endpoints.getWallet,
   walletApi.endpoints.listRecentTransactions,
   walletApi.endpoints.listTransactions,
