@@ -22,8 +22,7 @@ export const TAG_TYPES = [
   'Wallet',
 ] as const;
 
-export type TagType = (typeof TAG_TYPES)[number];
-export type Tag = TagType | { type: TagType; id: string };
+export type Tag = (typeof TAG_TYPES)[number];
 
 const sendQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   request,

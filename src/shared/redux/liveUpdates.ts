@@ -15,11 +15,11 @@ import { ordersApi } from './ordersApi';
 import { refreshTags } from './refreshTags';
 import type { AppThunk } from './store';
 
-function getStaleTags({ type, orderId = '' }: StreamEvent): readonly Tag[] {
+function getStaleTags({ type }: StreamEvent): readonly Tag[] {
   switch (type) {
     case 'order_placed':
     case 'order_changed':
-      return ['OrderList', { type: 'Order', id: orderId }, 'Dashboard', 'Team'];
+      return ['OrderList', 'Order', 'Dashboard', 'Team'];
     case 'store_changed':
       return ['Store', 'Dashboard'];
     case 'products_changed':

@@ -43,7 +43,7 @@ function sendInOrder(
 
 /** The lifecycle of a mutation that answers with the changed order. */
 export async function applyOrderMutation(
-  { orderId }: { orderId: string },
+  _request: unknown,
   {
     dispatch,
     queryFulfilled,
@@ -55,9 +55,7 @@ export async function applyOrderMutation(
   } catch (rejection) {
     // A refusal means that the order on screen may be stale.
     if (toApiError((rejection as { error: unknown }).error).status > 0) {
-      dispatch(
-        refreshTags(['OrderList', 'Dashboard', { type: 'Order', id: orderId }]),
-      );
+      dispatch(refreshTags(['OrderList', 'Dashboard', 'Order']));
     }
   }
 }
@@ -81,7 +79,8 @@ export const ordersApi = baseApi.injectEndpoints({
       query: orderId => ({ url: `/orders/${encodeURIComponent(orderId)}` }),
       merge: (cached, received) =>
         received.revision >= cached.revision ? received : cached,
-      providesTags: (_order, _error, id) => [{ type: 'Order', id }],
+      // A tag per order would leak: RTK Query keeps a tag's entry after its query is removed.
+      providesTags: ['Order'],
     }),
     transitionOrder: build.mutation<
       Order,
