@@ -27,3 +27,6 @@ RETURNING status;
 -- name: GetAccountByEmailForShare :one
 -- The lock keeps a new link from outliving a concurrent change of address or suspension.
 SELECT * FROM accounts WHERE email = $1 FOR SHARE;
+
+-- name: PauseStoreIndefinitely :exec
+UPDATE stores SET paused = true, paused_until = NULL WHERE id = $1;

@@ -189,6 +189,16 @@ func TestSuspensionRevokesTheLinkAndAllowsNoOther(t *testing.T) {
 	assert.Len(t, server.WaitForMail(store.Retailer.Email), 1)
 }
 
+func TestSuspendingTheRetailerPausesTheStore(t *testing.T) {
+	server, store := startServerWithStore(t)
+
+	_, err := server.Auth.SetAccountSuspended(t.Context(), store.Retailer.Email, true)
+
+	require.NoError(t, err)
+	store.AsMarketplace.Post(store.GetMarketplacePath("/orders"), store.NewOrder(api.FulfilmentPickup)).
+		RequireError(http.StatusConflict, "store_not_accepting_orders")
+}
+
 func TestCleanupDeletesOnlyExpiredRows(t *testing.T) {
 	server, store := startServerWithStore(t)
 	requestResetToken(server, store.Retailer.Email)

@@ -31,6 +31,12 @@ func (s *Service) SetAccountSuspended(ctx context.Context, email string, isSuspe
 		if err := tx.AsSystem().SetAccountSuspendedAt(ctx, update); err != nil {
 			return "", fmt.Errorf("save suspension of account %s: %w", account.ID, err)
 		}
+		if isSuspended && account.Role == api.AccountRoleRetailer {
+			// Nobody could accept the store's orders, so every one would be missed.
+			if err := tx.AsSystem().PauseStoreIndefinitely(ctx, account.StoreID); err != nil {
+				return "", fmt.Errorf("pause store %s: %w", account.StoreID, err)
+			}
+		}
 		tx.Publish(live.Event{Type: api.StreamEventTypeTeamChanged})
 		return s.SyncAccountStatus(ctx, tx, account.ID)
 	})
