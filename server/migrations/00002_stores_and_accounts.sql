@@ -22,6 +22,23 @@ SELECT isolate_by_store('stores', 'id');
 GRANT SELECT, INSERT, UPDATE ON stores TO pickbay_system;
 GRANT SELECT ON stores TO pickbay_retailer;
 
+-- Daily totals take their dates from PostgreSQL, so it must know a store's timezone. It reads CET, EET, MET and WET
+-- as fixed offsets, whereas the IANA zones of those names have summer time.
+-- +goose StatementBegin
+CREATE FUNCTION check_store_timezone() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    IF upper(NEW.timezone) IN ('CET', 'EET', 'MET', 'WET') THEN
+        RAISE invalid_parameter_value;
+    END IF;
+    PERFORM now() AT TIME ZONE NEW.timezone;
+    RETURN NEW;
+EXCEPTION WHEN invalid_parameter_value THEN
+    RAISE check_violation USING CONSTRAINT = 'stores_timezone',
+        MESSAGE = format('timezone %s is unknown to PostgreSQL, or is an abbreviation', NEW.timezone);
+END $$;
+-- +goose StatementEnd
+CREATE TRIGGER stores_timezone BEFORE INSERT ON stores FOR EACH ROW EXECUTE FUNCTION check_store_timezone();
+
 CREATE TABLE accounts (
     id uuid PRIMARY KEY,
     store_id uuid NOT NULL REFERENCES stores,
@@ -45,6 +62,7 @@ CREATE TABLE sessions (
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX sessions_by_account ON sessions (account_id);
+CREATE INDEX sessions_by_expiry ON sessions (expires_at);
 GRANT SELECT, INSERT, UPDATE, DELETE ON sessions TO pickbay_system;
 
 CREATE TABLE team_members (
@@ -67,4 +85,5 @@ CREATE TABLE idempotency_keys (
     response bytea NOT NULL,
     created_at timestamptz NOT NULL
 );
+CREATE INDEX idempotency_keys_by_time ON idempotency_keys (created_at);
 GRANT SELECT, INSERT, DELETE ON idempotency_keys TO pickbay_system;

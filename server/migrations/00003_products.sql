@@ -4,7 +4,7 @@ CREATE TABLE products (
     id uuid NOT NULL,
     store_id uuid NOT NULL REFERENCES stores,
     name text NOT NULL CONSTRAINT products_name_length CHECK (char_length(name) BETWEEN 1 AND 120),
-    sku text NOT NULL,
+    sku text NOT NULL CONSTRAINT products_sku_not_empty CHECK (sku <> ''),
     price_minor bigint NOT NULL CONSTRAINT products_price_positive CHECK (price_minor > 0),
     stock_count integer NOT NULL CONSTRAINT products_stock_not_negative CHECK (stock_count >= 0),
     -- The retailer's switch. A product is available while it is enabled and in stock, so one that

@@ -32,14 +32,14 @@ CREATE TRIGGER order_search_name AFTER INSERT ON orders FOR EACH ROW EXECUTE FUN
 CREATE FUNCTION find_order_numbers(name_prefix text, before_number bigint, row_limit integer)
 RETURNS bigint[] LANGUAGE plpgsql STABLE AS $$
 DECLARE
-    first_name text COLLATE "C" := to_search_name(name_prefix);
-    last_name text COLLATE "C" := first_name || chr(1114111);
+    lower_bound text COLLATE "C" := to_search_name(name_prefix);
+    upper_bound text COLLATE "C" := lower_bound || chr(1114111);
 BEGIN
     RETURN ARRAY(
         WITH RECURSIVE names (search_name) AS (
-            SELECT min(search_name) FROM order_search_names WHERE search_name >= first_name AND search_name < last_name
+            SELECT min(search_name) FROM order_search_names WHERE search_name >= lower_bound AND search_name < upper_bound
             UNION ALL
-            SELECT (SELECT min(search_name) FROM order_search_names WHERE search_name > names.search_name AND search_name < last_name)
+            SELECT (SELECT min(search_name) FROM order_search_names WHERE search_name > names.search_name AND search_name < upper_bound)
             FROM names WHERE names.search_name IS NOT NULL
         )
         SELECT newest.number FROM names, LATERAL (

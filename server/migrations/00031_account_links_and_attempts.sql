@@ -24,5 +24,3 @@ CREATE TABLE auth_attempts (
 CREATE INDEX auth_attempts_by_email ON auth_attempts (email_hash, action, attempted_at);
 CREATE INDEX auth_attempts_by_client ON auth_attempts (client_key, action, attempted_at);
 GRANT SELECT, INSERT, DELETE ON auth_attempts TO pickbay_system;
-
-CREATE INDEX sessions_by_expiry ON sessions (expires_at);

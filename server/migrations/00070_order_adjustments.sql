@@ -20,6 +20,8 @@ ALTER TABLE order_items
     ADD CONSTRAINT order_items_substitute_complete CHECK ((substitute_product_id IS NULL) = (substitute_qty = 0)),
     ADD CONSTRAINT order_items_substitute_price_capped CHECK (substitute_unit_price_minor BETWEEN 0 AND unit_price_minor);
 
+CREATE INDEX order_items_by_substitute_photo ON order_items (substitute_photo_id) WHERE substitute_photo_id IS NOT NULL;
+
 -- An array of the contract's OrderChange, which has no amount. It is on this row so that loading an order
 -- takes no further statement.
 ALTER TABLE orders ADD COLUMN changes jsonb NOT NULL DEFAULT '[]';

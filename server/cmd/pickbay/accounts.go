@@ -29,7 +29,7 @@ func newAccountsCommand(open func(context.Context) (*app.App, error)) *cobra.Com
 	command := &cobra.Command{Use: "accounts", Short: "Suspend and restore accounts"}
 	command.AddCommand(&cobra.Command{
 		Use:   "suspend EMAIL",
-		Short: "Suspend an account, and end its sessions and streams",
+		Short: "Suspend an account, end its sessions and streams, and pause a retailer's store",
 		Args:  cobra.ExactArgs(1),
 		RunE: func(command *cobra.Command, arguments []string) error {
 			return setSuspended(command, arguments[0], true)

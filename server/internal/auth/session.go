@@ -71,8 +71,8 @@ func (s *Service) Logout(ctx context.Context, refreshToken string) error {
 	return s.endSession(ctx, claims.SessionID)
 }
 
-// EndAccountSessions ends the account's sessions and streams, except the caller's own session.
-func EndAccountSessions(ctx context.Context, tx *database.Tx, accountID uuid.UUID) error {
+// endAccountSessions ends the account's sessions and streams, except the caller's own session.
+func endAccountSessions(ctx context.Context, tx *database.Tx, accountID uuid.UUID) error {
 	sessionIDs, err := tx.AsSystem().DeleteAccountSessions(ctx,
 		db.DeleteAccountSessionsParams{AccountID: accountID, KeptSessionID: tx.Caller.SessionID})
 	if err != nil {

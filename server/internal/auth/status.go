@@ -66,5 +66,5 @@ func revokeAccess(ctx context.Context, tx *database.Tx, accountID uuid.UUID) err
 	if err := tx.AsSystem().DeleteAccountLink(ctx, accountID); err != nil {
 		return fmt.Errorf("delete link of account %s: %w", accountID, err)
 	}
-	return EndAccountSessions(ctx, tx, accountID)
+	return endAccountSessions(ctx, tx, accountID)
 }

@@ -11,7 +11,8 @@ import (
 	"pickbay/server/internal/db"
 )
 
-// changeSet applies a preview's rows to the products as they are now. Whatever changed since the preview is kept.
+// changeSet applies a preview's rows to the products as they are now. A stock count that changed since
+// the preview is kept, and so is every field that the preview left unchanged.
 type changeSet struct {
 	products *snapshot
 	// writes holds each product once, with its new values.

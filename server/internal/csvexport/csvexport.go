@@ -7,9 +7,6 @@ import (
 	"regexp"
 )
 
-// ContentType is the media type of what a Writer produces.
-const ContentType = "text/csv; charset=utf-8"
-
 // byteOrderMark makes Excel read the file as UTF-8.
 const byteOrderMark = "\uFEFF"
 

@@ -61,16 +61,26 @@ func (b *Broker) Run(ctx context.Context) {
 	group.Wait()
 }
 
+// Flush sends the queued messages to Redis. It is for a process that publishes without calling Run.
+func (b *Broker) Flush(ctx context.Context) error {
+	return b.publishBatch(ctx, b.drainOutbox())
+}
+
+func (b *Broker) drainOutbox() []Message {
+	messages := make([]Message, len(b.outbox))
+	for index := range messages {
+		messages[index] = <-b.outbox
+	}
+	return messages
+}
+
 func (b *Broker) sendMessages(ctx context.Context) {
 	for {
 		select {
 		case <-ctx.Done():
 			return
 		case message := <-b.outbox:
-			messages := []Message{message}
-			for range len(b.outbox) {
-				messages = append(messages, <-b.outbox)
-			}
+			messages := append([]Message{message}, b.drainOutbox()...)
 			if err := b.publishBatch(ctx, messages); err != nil && ctx.Err() == nil {
 				b.logger.Warn("publish to Redis failed", "message_count", len(messages), "error", err)
 			}

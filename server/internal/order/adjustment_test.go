@@ -255,3 +255,12 @@ func TestChangePastTheLimitIsRefused(t *testing.T) {
 
 	store.sendAdjustment(order, 1, uuid.Nil).RequireError(http.StatusUnprocessableEntity, "too_many_changes")
 }
+
+func TestRetailerIsAlertedWhenPickersLastLineCancelsTheOrder(t *testing.T) {
+	store := startPickingStore(t)
+	order := store.PlaceOrder(api.FulfilmentPickup, api.NewOrderItem{ProductID: store.avocado, Qty: 1})
+
+	store.flagFirstLine(store.AdvanceOrder(order, api.OrderStatusPreparing), api.OrderItemUpdate{Unavailable: new(true), ConfirmCancellation: true})
+
+	assert.Equal(t, 1, store.countPushMessages(api.PushKindItemUnavailable))
+}

@@ -1,11 +1,6 @@
 package order
 
 import (
-	"context"
-	"time"
-
-	"github.com/google/uuid"
-
 	"pickbay/server/api"
 	"pickbay/server/internal/apperror"
 	"pickbay/server/internal/database"
@@ -14,17 +9,6 @@ import (
 
 // maxChangeCount bounds an order's row. It allows four changes to each line of the largest order.
 const maxChangeCount = 2000
-
-// ExtendOrder moves an open order's readyBy later by minutes.
-func (s *Service) ExtendOrder(ctx context.Context, caller database.Caller, orderID uuid.UUID, minutes int32) (api.Order, error) {
-	return s.editOrder(ctx, caller, orderID, func(e *editor) error {
-		if err := checkAction(e.order, caller, api.OrderActionExtendTime); err != nil {
-			return err
-		}
-		e.order.ReadyBy = new(e.order.ReadyBy.Add(time.Duration(minutes) * time.Minute))
-		return e.appendChange(api.OrderChange{Kind: api.OrderChangeKindTimeExtended, Minutes: minutes})
-	})
-}
 
 // appendChange adds change to the timeline, as made now by the caller.
 func (e *editor) appendChange(change api.OrderChange) error {

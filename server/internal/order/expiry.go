@@ -29,8 +29,8 @@ type orderReference struct {
 	OrderID uuid.UUID `json:"orderId"`
 }
 
-// CancelExpiredOrders cancels every pending order whose acceptBy has passed. It does not depend on Redis.
-func (s *Service) CancelExpiredOrders(ctx context.Context) error {
+// cancelExpiredOrders cancels every pending order whose acceptBy has passed. It does not depend on Redis.
+func (s *Service) cancelExpiredOrders(ctx context.Context) error {
 	rows, err := s.Database.AsSystem().ListExpiredOrders(ctx, s.Clock.Now())
 	if err != nil {
 		return fmt.Errorf("list expired orders: %w", err)

@@ -31,7 +31,9 @@ func (s *Service) UpdateItem(ctx context.Context, caller database.Caller, orderI
 		e.order.TotalMinor = calculateTotal(e.order.items)
 
 		if !slices.ContainsFunc(e.order.items, func(item db.OrderItem) bool { return !item.Unavailable }) {
-			return e.cancelEmptyOrder(ctx, update.ConfirmCancellation)
+			if err := e.cancelEmptyOrder(ctx, update.ConfirmCancellation); err != nil {
+				return err
+			}
 		}
 		if caller.IsPicker() && item.Unavailable && !wasUnavailable {
 			return s.Push.NotifyRetailers(ctx, e.tx, newPushMessage(api.PushKindItemUnavailable, e.order))

@@ -45,3 +45,13 @@ func TestSelfAssignmentOfPendingOrderIsRefused(t *testing.T) {
 
 	store.sendSelfAssignment(store.createOrder(api.OrderStatusPending)).RequireError(http.StatusConflict, "status_changed")
 }
+
+func TestSelfPickerIsNotifiedOnceOfCustomerCancellation(t *testing.T) {
+	store := startPickingStore(t)
+	order := apitest.Decode[api.Order](store.sendSelfAssignment(store.createOrder(api.OrderStatusAccepted)))
+
+	requestCustomerCancellation(store.Store, order).RequireSuccess()
+
+	assert.Equal(t, 1, store.countPushMessages(api.PushKindCustomerCancelled))
+	assert.Zero(t, store.countPushMessages(api.PushKindOrderCancelled))
+}

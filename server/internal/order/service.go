@@ -15,6 +15,6 @@ type Service struct {
 func NewService(dependencies service.Dependencies) *Service {
 	s := &Service{Dependencies: dependencies}
 	task.RegisterHandler(s.Tasks, expiryTaskType, s.cancelIfExpired)
-	s.Tasks.RegisterPeriodicJob("cancel expired orders", expiryCheckInterval, s.CancelExpiredOrders)
+	s.Tasks.RegisterPeriodicJob("cancel expired orders", expiryCheckInterval, s.cancelExpiredOrders)
 	return s
 }

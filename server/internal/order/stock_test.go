@@ -6,6 +6,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -119,4 +120,17 @@ func TestOrderKeepsItsOwnNamesAndPrices(t *testing.T) {
 	server.Exec("UPDATE products SET name = 'Renamed', price_minor = 9999")
 
 	assert.Equal(t, order.Items, store.GetOrder(order.ID).Items)
+}
+
+func TestPackingKeepsTheEndOfOffUntilTomorrow(t *testing.T) {
+	_, store := startStore(t)
+	order := store.AdvanceOrder(store.PlaceOrder(api.FulfilmentPickup), api.OrderStatusPreparing)
+	order = apitest.Decode[api.Order](store.AsPicker.UpdateItem(order, order.Items[0], api.OrderItemUpdate{Unavailable: new(true)}))
+	store.AsRetailer.Post("/products/availability", api.AvailabilityRequest{
+		ProductIds: []uuid.UUID{store.Products[0].ID}, Availability: api.AvailabilityUnavailableUntilTomorrow,
+	}).RequireSuccess()
+
+	store.AdvanceOrder(order, api.OrderStatusPacked)
+
+	assert.NotNil(t, fetchProduct(store, 0).UnavailableUntil)
 }

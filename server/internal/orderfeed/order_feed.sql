@@ -1,5 +1,5 @@
 -- name: LockOrderFeed :exec
--- The two-key form of the lock cannot collide with the one-key locks of idempotency keys.
+-- The table's OID keeps the key apart from those of LockAuthAttempts.
 SELECT pg_advisory_xact_lock('order_feed'::regclass::integer, 0);
 
 -- name: PublishOrderChanges :execrows

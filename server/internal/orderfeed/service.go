@@ -35,7 +35,7 @@ type Service struct {
 // NewService returns the feed service, and registers its periodic job.
 func NewService(dependencies service.Dependencies) *Service {
 	s := &Service{Dependencies: dependencies}
-	s.Tasks.RegisterPeriodicJob("maintain_order_feed", maintenanceInterval, s.maintainFeed)
+	s.Tasks.RegisterPeriodicJob("maintain order feed", maintenanceInterval, s.maintainFeed)
 	return s
 }
 

@@ -6,6 +6,6 @@ DELETE FROM unused_photos WHERE id = $1;
 
 -- name: ListDueUnusedPhotos :many
 SELECT id, (EXISTS (SELECT FROM order_items WHERE photo_id = unused_photos.id)
-    OR unused_photos.id IN (SELECT substitute_photo_id FROM order_items WHERE substitute_photo_id IS NOT NULL))::boolean AS is_on_order
+    OR EXISTS (SELECT FROM order_items WHERE substitute_photo_id = unused_photos.id))::boolean AS is_on_order
 FROM unused_photos WHERE delete_after <= @now::timestamptz
 ORDER BY delete_after LIMIT 500;

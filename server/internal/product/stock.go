@@ -32,7 +32,7 @@ func ReturnStock(ctx context.Context, tx *database.Tx, quantities Quantities) er
 	return err
 }
 
-// DisableProducts takes products off sale until the retailer switches them on.
+// DisableProducts takes products off sale until the retailer switches them on. It leaves those that are off as they are.
 func DisableProducts(ctx context.Context, tx *database.Tx, productIDs []uuid.UUID) error {
 	err := tx.AsSystem().DisableProducts(ctx, db.DisableProductsParams{
 		StoreID: tx.Store.ID, ProductIds: productIDs, Revision: tx.Store.Revision, Now: tx.Now,

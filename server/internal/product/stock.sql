@@ -8,5 +8,6 @@ WHERE products.store_id = @store_id AND products.id = ANY(@product_ids::uuid[]) 
 RETURNING products.*;
 
 -- name: DisableProducts :exec
-UPDATE products SET enabled = false, disabled_until = NULL, revision = @revision, updated_at = @now
-WHERE store_id = @store_id AND id = ANY(@product_ids::uuid[]);
+-- A product that is off already keeps its disabled_until.
+UPDATE products SET enabled = false, revision = @revision, updated_at = @now
+WHERE store_id = @store_id AND id = ANY(@product_ids::uuid[]) AND enabled;

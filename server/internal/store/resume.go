@@ -21,8 +21,8 @@ const (
 // errNotDue rolls back the transaction of a resume that found nothing to do.
 var errNotDue = errors.New("store has no pause or busy mode past its end")
 
-// ResumeDueStores clears every pause and busy mode whose end has passed. It does not depend on Redis.
-func (s *Service) ResumeDueStores(ctx context.Context) error {
+// resumeDueStores clears every pause and busy mode whose end has passed. It does not depend on Redis.
+func (s *Service) resumeDueStores(ctx context.Context) error {
 	storeIDs, err := s.Database.AsSystem().ListStoresDueToResume(ctx, s.Clock.Now())
 	if err != nil {
 		return fmt.Errorf("list stores due to resume: %w", err)

@@ -31,7 +31,7 @@ type Service struct {
 func NewService(dependencies service.Dependencies, authService *auth.Service) *Service {
 	s := &Service{Dependencies: dependencies, auth: authService}
 	task.RegisterHandler(s.Tasks, resumeTaskType, s.resumeIfDue)
-	s.Tasks.RegisterPeriodicJob("resume stores", resumeCheckInterval, s.ResumeDueStores)
+	s.Tasks.RegisterPeriodicJob("resume stores", resumeCheckInterval, s.resumeDueStores)
 	return s
 }
 

@@ -1,3 +1,0 @@
--- +goose Up
-
-ALTER TABLE products ADD CONSTRAINT products_sku_not_empty CHECK (sku <> '');
