@@ -19,6 +19,7 @@ import {
 export function createFakeServices(
   network: Network,
   backend: KeyValueBackend,
+  locale = 'en-US',
 ): DeviceServices {
   return {
     dateTimePicker: fakeDateTimePicker,
@@ -26,6 +27,7 @@ export function createFakeServices(
     network,
     documentPicker: fakeDocumentPicker,
     fileShare: new FakeFileShareService(),
+    getDeviceLocale: () => locale,
     alertPlayer: new FakeAlertPlayer(),
     listCache: createFakeListCache(backend),
     power: new FakePowerService(),

@@ -64,7 +64,7 @@ export function AndroidDialog(props: DateTimeDialogProps) {
 
 export function IosDialog(props: DateTimeDialogProps) {
   const { mode, title, initialValue, onConfirm, onCancel } = props;
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { isDark, colors } = useTheme();
   const [date, setDate] = useState(() => parseValue(mode, initialValue));
   return (
@@ -73,6 +73,7 @@ export function IosDialog(props: DateTimeDialogProps) {
         {...getPickerOptions(props)}
         value={date}
         display={mode === 'date' ? 'inline' : 'spinner'}
+        locale={i18n.language}
         themeVariant={isDark ? 'dark' : 'light'}
         accentColor={colors.link}
         onValueChange={(_event, pickedDate) => setDate(pickedDate)}

@@ -1,6 +1,7 @@
 import { createXhrNetwork } from '../shared/api/xhrNetwork';
 import type { DeviceServices } from '../shared/services/DeviceServices';
 import { EncryptedTokenStorage } from './EncryptedTokenStorage';
+import { getDeviceLocale } from './getDeviceLocale';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { NativeFileShareService } from './NativeFileShareService';
 import { nativeDateTimePicker } from './NativeDateTimePicker';
@@ -20,6 +21,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     network: createXhrNetwork(apiUrl),
     documentPicker: nativeDocumentPicker,
     fileShare: new NativeFileShareService(),
+    getDeviceLocale,
     alertPlayer: new NativeAlertPlayer(),
     listCache: new RealmListCache(),
     power: new NativePowerService(),

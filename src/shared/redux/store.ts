@@ -13,7 +13,7 @@ import { baseApi, type ThunkExtra } from './baseApi';
 import { connectionSlice, reachabilityChanged } from './connectionSlice';
 import { createOfflineCacheMiddleware } from './offlineCache';
 import { pendingPicksSlice } from './pendingPicksSlice';
-import { loadPreferences, preferencesSlice } from './preferencesSlice';
+import { applyLanguage, loadPreferences, preferencesSlice } from './preferencesSlice';
 import { accountChanged, sessionSlice } from './sessionSlice';
 
 const rootReducer = combineSlices(
@@ -66,5 +66,6 @@ export function createStore(services: DeviceServices) {
         serializableCheck: false,
       }).concat(baseApi.middleware, createOfflineCacheMiddleware(cache)),
   });
+  store.dispatch(applyLanguage());
   return store;
 }

@@ -16,6 +16,8 @@ export interface DeviceServices {
   dateTimePicker: DateTimePickerService;
   documentPicker: DocumentPicker;
   fileShare: FileShareService;
+  /** Returns a BCP 47 tag, such as es-MX. */
+  getDeviceLocale: () => string;
   alertPlayer: AlertPlayer;
   listCache: ListCache;
   imagePicker: ImagePicker;

@@ -42,6 +42,7 @@ export const commonErrors = {
   body_too_large: 'This is too large to send.',
   invalid: 'This doesn’t look right. Please check it.',
   required: 'This can’t be empty.',
+  idempotency_key_reused: 'That didn’t go through. Please try again.',
   too_short: 'Use at least {{limit}} characters.',
   too_long: 'Use at most {{limit}} characters.',
   too_many: 'You can have at most {{limit}}.',

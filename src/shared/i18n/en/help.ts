@@ -14,6 +14,8 @@ export const help = {
   },
   appearance: 'Appearance',
   themes: { system: 'Auto', light: 'Light', dark: 'Dark' },
+  language: 'Language',
+  languages: { system: 'System', en: 'English', es: 'Español' },
   about: 'About',
   version: 'Pickbay {{version}}',
   signOut: {

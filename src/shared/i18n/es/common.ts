@@ -44,6 +44,7 @@ export const commonErrors = {
   body_too_large: 'Es demasiado grande para enviarlo.',
   invalid: 'Esto no parece correcto. Revísalo.',
   required: 'Completa este campo.',
+  idempotency_key_reused: 'No se pudo completar. Inténtalo de nuevo.',
   too_short: 'Usa al menos {{limit}} caracteres.',
   too_long: 'Usa {{limit}} caracteres como máximo.',
   too_many: 'El máximo es {{limit}}.',

@@ -18,6 +18,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import type { ScreenProps } from '../../../shared/routes';
 import { Screen } from '../../elements/Screen';
 import { ScrollContent } from '../../elements/ScrollContent';
+import { LanguageChoice } from './LanguageChoice';
 import { SignOutButton } from './SignOutButton';
 import { ThemeChoice } from './ThemeChoice';
 
@@ -64,6 +65,8 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
         <ListCard>{ACCOUNT_LINKS.map(renderLink)}</ListCard>
         <SectionHeader title={t('help.appearance')} />
         <ThemeChoice />
+<SectionHeader title={t('help.language')} />
+<LanguageChoice />
         <SectionHeader title={t('help.about')} />
         <ListCard>{LEGAL_LINKS.map(renderLink)}</ListCard>
         <SignOutButton />
