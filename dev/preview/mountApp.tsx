@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../../src/App';
+import { getDeviceLocale } from '../../src/device/getDeviceLocale';
 import { createXhrNetwork } from '../../src/shared/api/xhrNetwork';
 import { createFakeServices } from '../stand-ins/createFakeServices';
 import { exposeAlertServices } from './exposeAlertServices';
@@ -12,6 +13,7 @@ export function mountApp(container: HTMLElement): void {
   const services = createFakeServices(
     createXhrNetwork(`${location.origin}/api`),
     localStorage,
+    getDeviceLocale(),
   );
   exposeAlertServices(services);
   createRoot(container).render(<App services={services} />);

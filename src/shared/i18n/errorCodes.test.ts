@@ -2,7 +2,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { en } from './en';
 
-const SERVER_SOURCE_DIRECTORY = path.join(__dirname, '../../../server/internal');
+const SERVER_SOURCE_DIRECTORY = path.join(
+  __dirname,
+  '../../../server/internal',
+);
 
 /** The ways in which the Go source names an error code. */
 const CODE_PATTERNS = [
@@ -31,11 +34,16 @@ const UNTRANSLATED_CODES = [
 ];
 
 function readServerCodes(): string[] {
-  const source = readdirSync(SERVER_SOURCE_DIRECTORY, { recursive: true, encoding: 'utf8' })
+  const source = readdirSync(SERVER_SOURCE_DIRECTORY, {
+    recursive: true,
+    encoding: 'utf8',
+  })
     .filter(file => file.endsWith('.go') && !file.endsWith('_test.go'))
     .map(file => readFileSync(path.join(SERVER_SOURCE_DIRECTORY, file), 'utf8'))
     .join('\n');
-  return CODE_PATTERNS.flatMap(pattern => [...source.matchAll(pattern)].map(([, code]) => code));
+  return CODE_PATTERNS.flatMap(pattern =>
+    [...source.matchAll(pattern)].map(([, code]) => code),
+  );
 }
 
 const serverCodes = readServerCodes();
@@ -44,11 +52,17 @@ const translatedCodes = Object.keys(en.errors);
 test('every error code that the app can show has a text', () => {
   const handledCodes = [...translatedCodes, ...UNTRANSLATED_CODES];
 
-  expect([...serverCodes, ...CLIENT_CODES].filter(code => !handledCodes.includes(code))).toEqual([]);
+  expect(
+    [...serverCodes, ...CLIENT_CODES].filter(
+      code => !handledCodes.includes(code),
+    ),
+  ).toEqual([]);
 });
 
 test('every error text belongs to a code that exists', () => {
   const existingCodes = [...serverCodes, ...CLIENT_CODES];
 
-  expect(translatedCodes.filter(code => !existingCodes.includes(code))).toEqual([]);
+  expect(translatedCodes.filter(code => !existingCodes.includes(code))).toEqual(
+    [],
+  );
 });

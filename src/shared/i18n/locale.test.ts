@@ -8,6 +8,9 @@ test.each([
   ['es', 'es-MX', 'es-MX'],
   ['es', 'en-GB', 'es'],
   ['en', 'es-MX', 'en'],
-] as const)('preference %s on a %s device resolves to %s', (preference, deviceLocale, expected) => {
-  expect(resolveLocale(preference, deviceLocale)).toBe(expected);
-});
+] as const)(
+  'preference %s on a %s device resolves to %s',
+  (preference, deviceLocale, expected) => {
+    expect(resolveLocale(preference, deviceLocale)).toBe(expected);
+  },
+);

@@ -4,9 +4,14 @@ import { es } from './es';
 
 const PLURAL_SUFFIX = /_(one|many|other)$/;
 
-function flattenTexts(texts: object, prefix = ''): [key: string, text: string][] {
+function flattenTexts(
+  texts: object,
+  prefix = '',
+): [key: string, text: string][] {
   return Object.entries(texts).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : flattenTexts(value, `${prefix}${key}.`),
+    typeof value === 'string'
+      ? [[prefix + key, value]]
+      : flattenTexts(value, `${prefix}${key}.`),
   );
 }
 
@@ -22,7 +27,9 @@ function listExpectedKeys(language: string): string[] {
   const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
   const keys = [...englishTexts.keys()].flatMap(key =>
     key.endsWith('_one')
-      ? pluralCategories.map(category => key.replace(PLURAL_SUFFIX, `_${category}`))
+      ? pluralCategories.map(category =>
+          key.replace(PLURAL_SUFFIX, `_${category}`),
+        )
       : key,
   );
   return [...new Set(keys)].sort();
@@ -38,8 +45,13 @@ test.each([
 test('each Spanish text has the placeholders of its English text', () => {
   const mismatchedKeys = [...spanishTexts]
     .filter(([key, text]) => {
-      const englishText = englishTexts.get(key) ?? englishTexts.get(key.replace(PLURAL_SUFFIX, '_other')) ?? '';
-      return listPlaceholders(text).join() !== listPlaceholders(englishText).join();
+      const englishText =
+        englishTexts.get(key) ??
+        englishTexts.get(key.replace(PLURAL_SUFFIX, '_other')) ??
+        '';
+      return (
+        listPlaceholders(text).join() !== listPlaceholders(englishText).join()
+      );
     })
     .map(([key]) => key);
 

@@ -23,7 +23,11 @@ test.each([
   [1000, 0, '1000'],
   [20000, 3, '20.000'],
 ])('formats %d with %d decimals as "%s"', (amountMinor, digits, expected) => {
-  expect(formatPriceInput(amountMinor, digits)).toBe(expected);
+  expect(formatPriceInput(amountMinor, digits, 'en')).toBe(expected);
+});
+
+test('formats a price with the decimal comma of es-ES', () => {
+  expect(formatPriceInput(123456, 2, 'es-ES')).toBe('1234,56');
 });
 
 test.each([

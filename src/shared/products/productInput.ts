@@ -13,11 +13,16 @@ export function parsePrice(text: string, digits: number): number | null {
 }
 
 /** Returns the text that parsePrice reads back as `amountMinor`. */
-export function formatPriceInput(amountMinor: number, digits: number): string {
+export function formatPriceInput(
+  amountMinor: number,
+  digits: number,
+  locale: string,
+): string {
+  const separator = (1.5).toLocaleString(locale).includes(',') ? ',' : '.';
   const text = String(amountMinor).padStart(digits + 1, '0');
   return digits === 0
     ? text
-    : `${text.slice(0, -digits)}.${text.slice(-digits)}`;
+    : `${text.slice(0, -digits)}${separator}${text.slice(-digits)}`;
 }
 
 /** Returns a whole number from 0 to MAX_STOCK_COUNT, or null. */

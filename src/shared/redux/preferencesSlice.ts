@@ -13,7 +13,10 @@ export interface Preferences {
 }
 
 const STORAGE_KEY = 'preferences';
-const DEFAULT_PREFERENCES: Preferences = { theme: 'system', language: 'system' };
+const DEFAULT_PREFERENCES: Preferences = {
+  theme: 'system',
+  language: 'system',
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

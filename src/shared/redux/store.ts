@@ -13,7 +13,11 @@ import { baseApi, type ThunkExtra } from './baseApi';
 import { connectionSlice, reachabilityChanged } from './connectionSlice';
 import { createOfflineCacheMiddleware } from './offlineCache';
 import { pendingPicksSlice } from './pendingPicksSlice';
-import { applyLanguage, loadPreferences, preferencesSlice } from './preferencesSlice';
+import {
+  applyLanguage,
+  loadPreferences,
+  preferencesSlice,
+} from './preferencesSlice';
 import { accountChanged, sessionSlice } from './sessionSlice';
 
 const rootReducer = combineSlices(

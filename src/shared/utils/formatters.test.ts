@@ -39,7 +39,10 @@ test.each([
   ['en-GB', '5 Jan'],
   ['es-ES', '5 ene'],
 ])('formats a date for %s', (locale, expected) => {
-  const { formatDate } = createFormatters(locale, 'UTC', { code: 'USD', digits: 2 });
+  const { formatDate } = createFormatters(locale, 'UTC', {
+    code: 'USD',
+    digits: 2,
+  });
 
   expect(formatDate('2027-01-05T12:00:00Z')).toBe(expected);
 });

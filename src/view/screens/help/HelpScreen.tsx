@@ -65,8 +65,8 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
         <ListCard>{ACCOUNT_LINKS.map(renderLink)}</ListCard>
         <SectionHeader title={t('help.appearance')} />
         <ThemeChoice />
-<SectionHeader title={t('help.language')} />
-<LanguageChoice />
+        <SectionHeader title={t('help.language')} />
+        <LanguageChoice />
         <SectionHeader title={t('help.about')} />
         <ListCard>{LEGAL_LINKS.map(renderLink)}</ListCard>
         <SignOutButton />

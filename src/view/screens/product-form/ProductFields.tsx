@@ -29,7 +29,7 @@ interface ProductFieldsProps {
 
 /** Checks what must hold before a request can be built. The server checks lengths and the SKU's uniqueness. */
 function useValidators() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { formatMoney, formatNumber } = useFormatters();
   const { digits } = useAccount().currency;
   return {
@@ -42,7 +42,7 @@ function useValidators() {
       const priceMinor = parsePrice(text, digits);
       if (priceMinor === null) {
         return t('inventory.form.priceInvalid', {
-          example: formatPriceInput(EXAMPLE_PRICE_MINOR, digits),
+          example: formatPriceInput(EXAMPLE_PRICE_MINOR, digits, i18n.language),
         });
       }
       return (

@@ -3,6 +3,7 @@ import type {
   Product,
   ProductUpdate,
 } from '../../../shared/api/schema.generated';
+import { i18n } from '../../../shared/i18n';
 import {
   formatPriceInput,
   parsePrice,
@@ -41,7 +42,10 @@ export function createFormValues(
     category,
     barcode,
     aisle,
-    price: priceMinor === undefined ? '' : formatPriceInput(priceMinor, digits),
+    price:
+      priceMinor === undefined
+        ? ''
+        : formatPriceInput(priceMinor, digits, i18n.language),
     stockCount: stockCount?.toString() ?? '',
   };
 }
