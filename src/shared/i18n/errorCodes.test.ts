@@ -31,6 +31,8 @@ const UNTRANSLATED_CODES = [
   'revision_unknown',
   // The form of a driver has no email field.
   'driver_has_no_email',
+  // The hours form sends each weekday once.
+  'duplicate',
 ];
 
 function readServerCodes(): string[] {
