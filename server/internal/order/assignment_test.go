@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"pickbay/server/api"
 	"pickbay/server/dev/fixture"
@@ -70,4 +71,15 @@ func TestPickerCannotAssignMembers(t *testing.T) {
 
 	store.AsPicker.AssignMember(order, "picker", store.SecondPicker.MemberID).RequireError(http.StatusForbidden, "forbidden")
 	store.AsPicker.AssignMember(order, "driver", store.Driver.MemberID).RequireError(http.StatusForbidden, "forbidden")
+}
+
+func TestSuspendedPickerCannotBeAssigned(t *testing.T) {
+	server, store := startStore(t)
+	order := store.AdvanceOrder(store.PlaceOrder(api.FulfilmentPickup), api.OrderStatusAccepted)
+	_, err := server.Auth.SetAccountSuspended(t.Context(), store.Picker.Email, true)
+	require.NoError(t, err)
+
+	response := store.AsRetailer.AssignMember(order, "picker", store.Picker.MemberID)
+
+	response.RequireFieldError("memberId", "member_not_assignable")
 }

@@ -49,4 +49,7 @@ SELECT * FROM order_events WHERE order_id = ANY(@order_ids::uuid[]) ORDER BY ord
 SELECT id, store_id FROM orders WHERE status = 'pending' AND accept_by <= @now;
 
 -- name: GetAssignableMember :one
-SELECT * FROM team_members WHERE id = $1 AND role = $2 AND active AND removed_at IS NULL;
+-- An invited picker is assignable, because they can still sign in; one whom an operator suspended cannot.
+SELECT * FROM team_members
+WHERE team_members.id = $1 AND team_members.role = $2 AND active AND removed_at IS NULL
+    AND NOT EXISTS (SELECT FROM accounts WHERE accounts.id = team_members.account_id AND accounts.status = 'suspended');
