@@ -10,4 +10,17 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+// The library's mock renders a modal in place, which is inside the content that an open sheet hides.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { Portal, PortalProvider } = require('@gorhom/portal');
+  const mock = require('@gorhom/bottom-sheet/mock');
+  return {
+    ...mock,
+    BottomSheetModalProvider: PortalProvider,
+    BottomSheetModal: props => (
+      <Portal>
+        <mock.BottomSheetModal {...props} />
+      </Portal>
+    ),
+  };
+});

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, ViewportSize } from '@playwright/test';
 import path from 'node:path';
 import type { AccountRole } from '../../src/shared/api/schema.generated';
 import type { Backend, FixtureStore, Person } from '../support/Backend';
@@ -24,7 +24,11 @@ const LAYOUT_DELAY_MS = 350;
 const API_REQUESTS = '**/api/**';
 
 /** Saves screenshots/<name>.<theme>.<viewport>.png of the page that `arrange` returns. */
-export function defineScene(name: string, arrange: ArrangeScene): void {
+export function defineScene(
+  name: string,
+  arrange: ArrangeScene,
+  viewports: Record<string, ViewportSize> = VIEWPORTS,
+): void {
   test(name, async ({ backend, store, page: signedOutPage, openApp }) => {
     const page = await arrange({
       backend,
@@ -32,7 +36,7 @@ export function defineScene(name: string, arrange: ArrangeScene): void {
       page: signedOutPage,
       openApp,
     });
-    for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
+    for (const [viewportName, viewport] of Object.entries(viewports)) {
       await page.setViewportSize(viewport);
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });

@@ -24,6 +24,7 @@ export * from './components/SectionHeader';
 export * from './components/SegmentedControl';
 export * from './components/SelectField';
 export * from './components/Sheet';
+export { SheetProvider } from './components/SheetProvider';
 export * from './components/Skeleton';
 export * from './components/Stack';
 export * from './components/SummaryCard';

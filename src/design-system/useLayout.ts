@@ -1,20 +1,41 @@
+import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { BREAKPOINT, SPACING } from './tokens';
+
+/** One side of a split view. */
+export interface Pane {
+  kind: 'list' | 'detail';
+  width: number;
+}
 
 interface Layout {
   gutter: number;
   isTablet: boolean;
-  /** True on a narrow phone or with enlarged text, where rows should stack. */
+  /** True on a narrow phone or pane, or with enlarged text, where rows should stack. */
   isCompact: boolean;
+  pane?: Pane;
 }
 
+/** Half of the tablet gutter, since two panes meet at it. */
+export const PANE_GUTTER = SPACING.md;
+
+export const PaneContext = createContext<Pane | undefined>(undefined);
+
+function getWindowGutter(width: number): number {
+  if (width >= BREAKPOINT.tablet) {
+    return SPACING.xl;
+  }
+  return width < BREAKPOINT.regularPhone ? SPACING.md : SPACING.lg;
+}
+
+/** Returns the layout of the enclosing pane, or else of the window. */
 export function useLayout(): Layout {
   const { width, fontScale } = useWindowDimensions();
-  const isTablet = width >= BREAKPOINT.tablet;
-  const phoneGutter = width < BREAKPOINT.regularPhone ? SPACING.md : SPACING.lg;
+  const pane = useContext(PaneContext);
   return {
-    gutter: isTablet ? SPACING.xl : phoneGutter,
-    isTablet,
-    isCompact: width / fontScale < 350,
+    gutter: pane ? PANE_GUTTER : getWindowGutter(width),
+    isTablet: width >= BREAKPOINT.tablet,
+    isCompact: (pane?.width ?? width) / fontScale < 350,
+    pane,
   };
 }

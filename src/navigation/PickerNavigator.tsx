@@ -1,11 +1,11 @@
 import { PickerOrderScreen } from '../view/screens/picker/PickerOrderScreen';
 import { PickerQueueScreen } from '../view/screens/picker/PickerQueueScreen';
 import { ACCOUNT_SCREENS, PUBLIC_SCREENS } from './sharedScreens';
-import { Stack, STACK_OPTIONS } from './stack';
+import { Stack, useStackOptions } from './stack';
 
 export function PickerNavigator() {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="PickerQueue" component={PickerQueueScreen} />
       <Stack.Screen
         name="Order"

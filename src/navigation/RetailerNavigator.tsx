@@ -9,11 +9,11 @@ import { ProductFormScreen } from '../view/screens/product-form/ProductFormScree
 import { PickerOrderScreen } from '../view/screens/picker/PickerOrderScreen';
 import { RetailerTabs } from './RetailerTabs';
 import { ACCOUNT_SCREENS, PUBLIC_SCREENS } from './sharedScreens';
-import { Stack, STACK_OPTIONS } from './stack';
+import { Stack, useStackOptions } from './stack';
 
 export function RetailerNavigator() {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={RetailerTabs} />
       <Stack.Screen
         name="Order"

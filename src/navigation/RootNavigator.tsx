@@ -1,11 +1,15 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
 } from '@react-navigation/native';
 import { Fragment, useEffect, useMemo } from 'react';
-import { PageBackground, ToastProvider, useTheme } from '../design-system';
+import {
+  PageBackground,
+  SheetProvider,
+  ToastProvider,
+  useTheme,
+} from '../design-system';
 import { AccountContext } from '../hooks/useAccount';
 import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
 import { startLiveUpdates } from '../shared/redux/liveUpdates';
@@ -69,11 +73,11 @@ export function RootNavigator() {
         documentTitle={DOCUMENT_TITLE}
       >
         <ToastProvider>
-          <BottomSheetModalProvider>
+          <SheetProvider>
             <Alerts>
               <Navigator />
             </Alerts>
-          </BottomSheetModalProvider>
+          </SheetProvider>
         </ToastProvider>
       </NavigationContainer>
     </AccountContext>

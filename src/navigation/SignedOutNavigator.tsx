@@ -1,11 +1,11 @@
 import { ForgotPasswordScreen } from '../view/screens/password/ForgotPasswordScreen';
 import { SignInScreen } from '../view/screens/sign-in/SignInScreen';
 import { PUBLIC_SCREENS } from './sharedScreens';
-import { Stack, STACK_OPTIONS } from './stack';
+import { Stack, useStackOptions } from './stack';
 
 export function SignedOutNavigator() {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
       {PUBLIC_SCREENS}

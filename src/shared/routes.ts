@@ -13,9 +13,14 @@ export const RETAILER_ORDER_TABS = [
   'cancelled',
 ] as const;
 
+/** The order that a list screen shows in its detail pane. */
+export type OrderSelectionParams = { orderId?: string };
+
 export type TabParamList = {
   Dashboard: undefined;
-  Orders: { tab?: (typeof RETAILER_ORDER_TABS)[number] } | undefined;
+  Orders:
+    | ({ tab?: (typeof RETAILER_ORDER_TABS)[number] } & OrderSelectionParams)
+    | undefined;
   Store: undefined;
   Inventory: undefined;
   Team: undefined;
@@ -35,10 +40,10 @@ export type StackParamList = {
   AlertSettings: undefined;
   Order: { orderId: string };
 
-  PickerQueue: undefined;
+  PickerQueue: OrderSelectionParams | undefined;
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  OrderHistory: undefined;
+  OrderHistory: OrderSelectionParams | undefined;
   OrderPicking: { orderId: string };
   Automation: undefined;
   ProductForm: { productId?: string; barcode?: string } | undefined;

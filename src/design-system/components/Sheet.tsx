@@ -19,6 +19,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme';
 import { MOTION, RADIUS, SPACING } from '../tokens';
 import { IconButton } from './IconButton';
+import { useIsSheetCovered } from './SheetProvider';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -84,6 +85,7 @@ export function Sheet({
   const keyboardHeight = useKeyboardState(state =>
     state.isVisible ? state.height : 0,
   );
+  const isCovered = useIsSheetCovered();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
 
@@ -128,7 +130,8 @@ export function Sheet({
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <Column
           role="dialog"
-          aria-modal
+          aria-modal={!isCovered}
+          aria-hidden={isCovered}
           aria-label={title}
           gap="lg"
           style={[

@@ -35,12 +35,18 @@ export function NoOrders({ tab, search }: OrderListQuery) {
   );
 }
 
+interface OrderListProps extends OrderListQuery {
+  selectedOrderId?: string;
+  onOpen: (orderId: string) => void;
+}
+
 /** One tab of orders, with paging, pull-to-refresh and every state. */
 export function OrderList({
   tab,
   search,
+  selectedOrderId,
   onOpen,
-}: OrderListQuery & { onOpen: (orderId: string) => void }) {
+}: OrderListProps) {
   const query = useListOrdersInfiniteQuery(search ? { tab, search } : { tab });
   const { currentData, hasNextPage, fetchNextPage, isFetchingNextPage } = query;
   const orders = useMemo(
@@ -49,14 +55,20 @@ export function OrderList({
   );
   const renderOrder = useCallback<ListRenderItem<Order>>(
     ({ item }) => {
-      const listItem = <OrderListItem order={item} onOpen={onOpen} />;
+      const listItem = (
+        <OrderListItem
+          order={item}
+          isSelected={item.id === selectedOrderId}
+          onOpen={onOpen}
+        />
+      );
       return (
         <View style={styles.item}>
           {tab === 'pending' ? <Entrance>{listItem}</Entrance> : listItem}
         </View>
       );
     },
-    [onOpen, tab],
+    [onOpen, selectedOrderId, tab],
   );
 
   return (

@@ -13,6 +13,7 @@ import {
   Touchable,
   useCardStyle,
   useLayout,
+  useTheme,
 } from '../../design-system';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -29,6 +30,8 @@ import { ProductThumbnail } from './ProductThumbnail';
 interface OrderListItemProps {
   order: Order;
   onOpen: (orderId: string) => void;
+  /** True for the order in the detail pane. */
+  isSelected?: boolean;
   /** `compact` leaves out the row of products. */
   size?: 'regular' | 'compact';
 }
@@ -39,9 +42,11 @@ const DAY_CHANGE_INTERVAL_MS = 60_000;
 export const OrderListItem = memo(function OrderListItemView({
   order: listedOrder,
   onOpen,
+  isSelected = false,
   size = 'regular',
 }: OrderListItemProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { formatMoney } = useFormatters();
   const order = useAppSelector(state => selectNewerOrder(state, listedOrder));
   const isPending = order.status === 'pending';
@@ -56,10 +61,18 @@ export const OrderListItem = memo(function OrderListItemView({
   return (
     <View
       testID={`order-${order.number}`}
-      style={[useCardStyle(), styles.card]}
+      style={[
+        useCardStyle(),
+        styles.card,
+        isSelected && { boxShadow: `0 0 0 3px ${colors.primary}` },
+      ]}
     >
       {isPending && <UrgencyStripe order={order} />}
-      <Touchable onPress={() => onOpen(order.id)} style={styles.summary}>
+      <Touchable
+        accessibilityState={{ selected: isSelected }}
+        onPress={() => onOpen(order.id)}
+        style={styles.summary}
+      >
         <Row gap="sm">
           <Column fill>
             <Text variant="title" numberOfLines={2}>

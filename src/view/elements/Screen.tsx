@@ -31,16 +31,22 @@ export function Screen({
   ...header
 }: PropsWithChildren<ScreenProps>) {
   const { colors } = useTheme();
-  const { gutter } = useLayout();
+  const { gutter, pane } = useLayout();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const tabBarSpace = useTabBarSpace();
   const bottomSpace = isTab ? tabBarSpace : insets.bottom;
-  const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
-  const footerSurface = !isTab && [
-    styles.footerBar,
-    { backgroundColor: colors.card, borderColor: colors.border },
-  ];
+  // A split view has one background, one set of side insets and one offline banner.
+  const isDetailPane = pane?.kind === 'detail';
+  const sidePadding = !pane && {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const footerSurface = !isTab &&
+    !pane && [
+      styles.footerBar,
+      { backgroundColor: colors.card, borderColor: colors.border },
+    ];
 
   return (
     <View
@@ -50,10 +56,13 @@ export function Screen({
         { paddingTop: insets.top + SPACING.sm },
       ]}
     >
-      <PageBackground />
+      {!pane && <PageBackground />}
       <Column gap="md" style={[styles.column, { paddingHorizontal: gutter }]}>
-        <ScreenHeader {...header} />
-        <OfflineBanner />
+        <ScreenHeader
+          {...header}
+          onBack={isDetailPane ? undefined : header.onBack}
+        />
+        {!isDetailPane && <OfflineBanner />}
         {toolbar}
       </Column>
       <View

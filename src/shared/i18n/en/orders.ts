@@ -32,6 +32,12 @@ export const orders = {
     noMatchMessage:
       'Check the order number, or try the start of the customer’s name.',
   },
+  selection: {
+    emptyTitle: 'No order selected',
+    emptyMessage: 'Tap an order in the list to work on it here.',
+  },
+  announcement_one: 'New order #{{number}}',
+  announcement_other: '{{count}} new orders',
   status: {
     pending: 'Pending',
     accepted: 'Accepted',

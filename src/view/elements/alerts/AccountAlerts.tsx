@@ -1,10 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useLayout } from '../../../design-system';
 import {
   useBackgroundService,
   useNotificationPermission,
   usePushRegistration,
 } from '../../../hooks/alerts/useAlertSetup';
 import { useKeepAwake } from '../../../hooks/alerts/useKeepAwake';
+import { useNewOrderAnnouncement } from '../../../hooks/alerts/useNewOrderAnnouncement';
 import { usePendingOrderAlert } from '../../../hooks/alerts/usePendingOrderAlert';
 import { usePushMessages } from '../../../hooks/alerts/usePushMessages';
 import { useAccount } from '../../../hooks/useAccount';
@@ -24,26 +26,33 @@ const { useInfiniteQuerySubscription: useOrderListSubscription } =
   ordersApi.endpoints.listOrders;
 
 /** Reports whether the screen of `route` shows the countdown and Accept of `order` itself. */
-function isShownOnRoute(order: Order, route: CurrentRoute): boolean {
+function isShownOnRoute(
+  order: Order,
+  route: CurrentRoute,
+  isTablet: boolean,
+): boolean {
   const { tab = 'pending', orderId } = route.params ?? {};
+  const isListShown = isTablet || !orderId;
   return (
     route.name === 'Dashboard' ||
-    (route.name === 'Orders' && tab === 'pending') ||
-    (route.name === 'Order' && orderId === order.id)
+    (route.name === 'Orders' && tab === 'pending' && isListShown) ||
+    (route.name !== 'OrderPicking' && orderId === order.id)
   );
 }
 
 /** Wraps a retailer's navigator in the ringing, banners and notifications that work on every screen. */
 export function RetailerAlerts({ children }: PropsWithChildren) {
   const pendingOrders = usePendingOrderAlert();
+  useNewOrderAnnouncement(pendingOrders);
   const route = useCurrentRoute();
+  const { isTablet } = useLayout();
   const storeStatus = useGetDashboardQuery().data?.store.status;
   useOrderListSubscription({ tab: 'active' });
   // A paused store can resume by itself, so only a closed one lets the screen lock.
   useKeepAwake(storeStatus !== 'closed' || pendingOrders.length > 0);
 
   const bannerOrders = pendingOrders.filter(
-    order => route && !isShownOnRoute(order, route),
+    order => route && !isShownOnRoute(order, route, isTablet),
   );
   const [order] = bannerOrders;
   return (

@@ -10,7 +10,6 @@ import {
   SummaryCard,
   Text,
   Touchable,
-  useAnnouncement,
 } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useOpenOrder } from '../../../hooks/useOpenOrder';
@@ -39,7 +38,6 @@ export function PendingOrderBanner({
     t('orders.itemCount', { count: countItems(order) }),
     order.totalMinor !== undefined && formatMoney(order.totalMinor),
   ];
-  useAnnouncement(heading);
   return (
     <Entrance>
       <SummaryCard testID="pending-order-banner" style={styles.card}>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrder } from '../../../hooks/useOrder';
@@ -7,6 +8,7 @@ import { ActionButton } from '../../elements/ActionButton';
 import { AssignmentSheet } from '../../elements/AssignmentSheet';
 import { CancelOrderSheet } from '../../elements/CancelOrderSheet';
 import { OrderQueryContent } from '../../elements/OrderQueryContent';
+import type { OrderViewProps } from '../../elements/OrderSplitView';
 import { Screen } from '../../elements/Screen';
 import { ScrollContent } from '../../elements/ScrollContent';
 import { AssigneesCard } from './AssigneesCard';
@@ -19,8 +21,15 @@ import { TimelineCard } from './TimelineCard';
 import { UndecidedItems } from './UndecidedItems';
 
 export function OrderDetailScreen({ navigation, route }: ScreenProps<'Order'>) {
+  return (
+    <OrderDetail orderId={route.params.orderId} onBack={navigation.goBack} />
+  );
+}
+
+export function OrderDetail({ orderId, onBack }: OrderViewProps) {
   const { t } = useTranslation();
-  const query = useOrder(route.params.orderId);
+  const navigation = useNavigation();
+  const query = useOrder(orderId);
   const [openSheet, setOpenSheet] = useState<MemberRole | 'cancel' | null>(
     null,
   );
@@ -39,7 +48,7 @@ export function OrderDetailScreen({ navigation, route }: ScreenProps<'Order'>) {
         data &&
         `${data.customerFirstName} · ${t(`orders.fulfilment.${data.fulfilment}`)}`
       }
-      onBack={navigation.goBack}
+      onBack={onBack}
       footer={
         mainAction && (
           <MainAction
@@ -51,7 +60,7 @@ export function OrderDetailScreen({ navigation, route }: ScreenProps<'Order'>) {
       }
     >
       <ScrollContent onRefresh={query.refetch}>
-        <OrderQueryContent query={query} onBack={navigation.goBack}>
+        <OrderQueryContent query={query} onBack={onBack}>
           {order => (
             <>
               <OrderSummary order={order} />
@@ -77,7 +86,11 @@ export function OrderDetailScreen({ navigation, route }: ScreenProps<'Order'>) {
                   role={openSheet}
                   onClose={closeSheet}
                   onOpenTeam={() =>
-                    navigation.popTo('Tabs', { screen: 'Team' })
+                    navigation.navigate(
+                      'Tabs',
+                      { screen: 'Team' },
+                      { pop: true },
+                    )
                   }
                 />
               )}

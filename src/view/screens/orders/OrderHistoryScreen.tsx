@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import { useOpenOrder } from '../../../hooks/useOpenOrder';
+import { useOrderSelection } from '../../../hooks/useOrderSelection';
 import type { ScreenProps } from '../../../shared/routes';
 import { OrderList } from '../../elements/OrderList';
+import { OrderSplitView } from '../../elements/OrderSplitView';
 import { Screen } from '../../elements/Screen';
 import { SearchField } from '../../elements/SearchField';
+import { OrderDetail } from '../order-detail/OrderDetailScreen';
 
 const SEARCH_DELAY_MS = 250;
 
@@ -13,23 +15,30 @@ export function OrderHistoryScreen({
   navigation,
 }: ScreenProps<'OrderHistory'>) {
   const { t } = useTranslation();
-  const openOrder = useOpenOrder();
+  const selection = useOrderSelection();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   return (
-    <Screen
-      title={t('orders.history.title')}
-      subtitle={t('orders.history.subtitle')}
-      onBack={navigation.goBack}
-      toolbar={
-        <SearchField
-          label={t('orders.history.search')}
-          value={searchText}
-          onChangeText={setSearchText}
+    <OrderSplitView selection={selection} orderView={OrderDetail}>
+      <Screen
+        title={t('orders.history.title')}
+        subtitle={t('orders.history.subtitle')}
+        onBack={navigation.goBack}
+        toolbar={
+          <SearchField
+            label={t('orders.history.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        }
+      >
+        <OrderList
+          tab="history"
+          search={search}
+          selectedOrderId={selection.selectedOrderId}
+          onOpen={selection.openOrder}
         />
-      }
-    >
-      <OrderList tab="history" search={search} onOpen={openOrder} />
-    </Screen>
+      </Screen>
+    </OrderSplitView>
   );
 }

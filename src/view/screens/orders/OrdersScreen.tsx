@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { IconButton, SegmentedControl } from '../../../design-system';
-import { useOpenOrder } from '../../../hooks/useOpenOrder';
+import { useOrderSelection } from '../../../hooks/useOrderSelection';
 import { useGetDashboardQuery } from '../../../shared/redux/dashboardApi';
 import {
   RETAILER_ORDER_TABS,
@@ -9,11 +9,13 @@ import {
 } from '../../../shared/routes';
 import { ConnectionBadge } from '../../elements/ConnectionBadge';
 import { OrderList } from '../../elements/OrderList';
+import { OrderSplitView } from '../../elements/OrderSplitView';
 import { Screen } from '../../elements/Screen';
+import { OrderDetail } from '../order-detail/OrderDetailScreen';
 
 export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>) {
   const { t } = useTranslation();
-  const openOrder = useOpenOrder();
+  const selection = useOrderSelection();
   const counts = useGetDashboardQuery().data?.counts;
   const tab =
     RETAILER_ORDER_TABS.find(candidate => candidate === route.params?.tab) ??
@@ -29,33 +31,39 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>) {
   }));
 
   return (
-    <Screen
-      title={t('orders.title')}
-      subtitle={
-        counts &&
-        (counts.pending > 0
-          ? t('orders.waiting', { count: counts.pending })
-          : t('orders.noneWaiting'))
-      }
-      actions={
-        <>
-          <ConnectionBadge />
-          <IconButton
-            icon={Search}
-            accessibilityLabel={t('orders.history.open')}
-            onPress={() => navigation.navigate('OrderHistory')}
+    <OrderSplitView selection={selection} orderView={OrderDetail}>
+      <Screen
+        title={t('orders.title')}
+        subtitle={
+          counts &&
+          (counts.pending > 0
+            ? t('orders.waiting', { count: counts.pending })
+            : t('orders.noneWaiting'))
+        }
+        actions={
+          <>
+            <ConnectionBadge />
+            <IconButton
+              icon={Search}
+              accessibilityLabel={t('orders.history.open')}
+              onPress={() => navigation.navigate('OrderHistory')}
+            />
+          </>
+        }
+        toolbar={
+          <SegmentedControl
+            options={options}
+            value={tab}
+            onChange={value => navigation.setParams({ tab: value })}
           />
-        </>
-      }
-      toolbar={
-        <SegmentedControl
-          options={options}
-          value={tab}
-          onChange={value => navigation.setParams({ tab: value })}
+        }
+      >
+        <OrderList
+          tab={tab}
+          selectedOrderId={selection.selectedOrderId}
+          onOpen={selection.openOrder}
         />
-      }
-    >
-      <OrderList tab={tab} onOpen={openOrder} />
-    </Screen>
+      </Screen>
+    </OrderSplitView>
   );
 }

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { useLayout } from '../../../design-system';
+import { useAccount } from '../../../hooks/useAccount';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useOrder } from '../../../hooks/useOrder';
 import type { ScreenProps } from '../../../shared/routes';
 import { OrderQueryContent } from '../../elements/OrderQueryContent';
+import type { OrderViewProps } from '../../elements/OrderSplitView';
 import { Screen } from '../../elements/Screen';
 import { ScrollContent } from '../../elements/ScrollContent';
 import { PickerAction } from './PickerAction';
@@ -13,11 +16,29 @@ export function PickerOrderScreen({
   navigation,
   route,
 }: ScreenProps<'Order' | 'OrderPicking'>) {
+  const { isTablet } = useLayout();
+  // A retailer's next steps are in the order's detail, which on a tablet is a pane of the previous screen.
+  const openDetail = () =>
+    isTablet ? navigation.goBack() : navigation.popTo('Order', route.params);
+  return (
+    <PickerOrder
+      orderId={route.params.orderId}
+      onBack={navigation.goBack}
+      onPacked={route.name === 'OrderPicking' ? openDetail : undefined}
+    />
+  );
+}
+
+export function PickerOrder({
+  orderId,
+  onBack,
+  onPacked,
+}: OrderViewProps & { onPacked?: () => void }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const query = useOrder(route.params.orderId);
+  const query = useOrder(orderId);
   const { data: order } = query;
-  const isRetailer = route.name === 'OrderPicking';
+  const isRetailer = useAccount().role === 'retailer';
   const facts = order && [
     order.customerFirstName,
     t(`orders.fulfilment.${order.fulfilment}`),
@@ -27,8 +48,6 @@ export function PickerOrderScreen({
     order &&
     (!isRetailer || order.assignedToCaller) &&
     (order.status === 'preparing' || order.allowedActions.includes('complete'));
-  // A retailer's next steps are in the order's detail.
-  const openDetail = () => navigation.popTo('Order', route.params);
 
   return (
     <Screen
@@ -38,21 +57,14 @@ export function PickerOrderScreen({
           : t('orders.detail.title')
       }
       subtitle={facts?.filter(Boolean).join(' · ')}
-      onBack={navigation.goBack}
-      footer={
-        hasAction && (
-          <PickerAction
-            order={order}
-            onPacked={isRetailer ? openDetail : undefined}
-          />
-        )
-      }
+      onBack={onBack}
+      footer={hasAction && <PickerAction order={order} onPacked={onPacked} />}
     >
       {order ? (
         <PickerChecklist order={order} onRefresh={query.refetch} />
       ) : (
         <ScrollContent onRefresh={query.refetch}>
-          <OrderQueryContent query={query} onBack={navigation.goBack}>
+          <OrderQueryContent query={query} onBack={onBack}>
             {() => null}
           </OrderQueryContent>
         </ScrollContent>

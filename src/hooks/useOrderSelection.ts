@@ -1,0 +1,56 @@
+import {
+  useFocusEffect,
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
+import { useCallback } from 'react';
+import { BackHandler } from 'react-native';
+import { useLayout } from '../design-system';
+import type { OrderSelectionParams } from '../shared/routes';
+import { useOpenOrder } from './useOpenOrder';
+
+type ListRoutes = Record<string, OrderSelectionParams | undefined>;
+
+export interface OrderSelection {
+  selectedOrderId: string | undefined;
+  /** Selects the order on a tablet, and pushes its screen on a phone. */
+  openOrder: (orderId: string) => void;
+  clearSelection: () => void;
+}
+
+/** Keeps the selected order of a list screen in its route's `orderId` parameter. */
+export function useOrderSelection(): OrderSelection {
+  const navigation = useNavigation<NavigationProp<ListRoutes>>();
+  const selectedOrderId =
+    useRoute<RouteProp<ListRoutes>>().params?.orderId || undefined;
+  const { isTablet } = useLayout();
+  const pushOrder = useOpenOrder();
+  const selectOrder = useCallback(
+    (orderId: string | undefined) => navigation.setParams({ orderId }),
+    [navigation],
+  );
+  const isListHidden = !isTablet && selectedOrderId !== undefined;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isListHidden) {
+        const subscription = BackHandler.addEventListener(
+          'hardwareBackPress',
+          () => {
+            selectOrder(undefined);
+            return true;
+          },
+        );
+        return () => subscription.remove();
+      }
+    }, [isListHidden, selectOrder]),
+  );
+
+  return {
+    selectedOrderId,
+    openOrder: isTablet ? selectOrder : pushOrder,
+    clearSelection: () => selectOrder(undefined),
+  };
+}

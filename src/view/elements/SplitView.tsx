@@ -1,0 +1,67 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  PageBackground,
+  PANE_GUTTER,
+  PaneContext,
+  useLayout,
+  type Pane,
+} from '../../design-system';
+
+interface SplitViewProps {
+  list: ReactNode;
+  detail: ReactNode;
+  /** Fills the detail pane while there is no `detail`. */
+  placeholder: ReactNode;
+}
+
+const LIST_WIDTH = { min: 330, max: 440, fraction: 0.4 };
+
+function splitWidth(width: number): Record<Pane['kind'], Pane> {
+  const { min, max, fraction } = LIST_WIDTH;
+  const listWidth = Math.max(min, Math.min(max, Math.round(width * fraction)));
+  return {
+    list: { kind: 'list', width: listWidth },
+    detail: { kind: 'detail', width: width - listWidth },
+  };
+}
+
+/**
+ * Shows two Screens side by side on a tablet. A narrower window shows `detail` in place of `list`.
+ * Neither remounts when the width changes, so a rotation keeps scan counts, typed text and open sheets.
+ */
+export function SplitView({ list, detail, placeholder }: SplitViewProps) {
+  const { isTablet } = useLayout();
+  const insets = useSafeAreaInsets();
+  const paddingLeft = insets.left + PANE_GUTTER;
+  const paddingRight = insets.right + PANE_GUTTER;
+  const contentWidth = useWindowDimensions().width - paddingLeft - paddingRight;
+  const panes = useMemo(
+    () => (isTablet ? splitWidth(contentWidth) : undefined),
+    [isTablet, contentWidth],
+  );
+  const narrowListStyle = detail ? styles.hidden : styles.fill;
+
+  return (
+    <View style={[styles.row, panes && { paddingLeft, paddingRight }]}>
+      {panes && <PageBackground />}
+      <View style={panes ? { width: panes.list.width } : narrowListStyle}>
+        <PaneContext value={panes?.list}>{list}</PaneContext>
+      </View>
+      {(!!panes || !!detail) && (
+        <View testID="detail-pane" style={styles.fill}>
+          <PaneContext value={panes?.detail}>
+            {detail || placeholder}
+          </PaneContext>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1, minWidth: 0 },
+  hidden: { display: 'none' },
+});
