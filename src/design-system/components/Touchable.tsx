@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import {
   Animated,
   Pressable,
@@ -36,11 +36,20 @@ export function Touchable({
       duration: MOTION.pressDurationMs,
       useNativeDriver: true,
     }).start();
-  const interpolatePress = (pressedValue: number) =>
-    pressProgress.interpolate({
-      inputRange: [0, 1],
-      outputRange: [1, pressedValue],
-    });
+  // New interpolations would be attached to the native driver again on every render.
+  const pressStyle = useMemo(() => {
+    const interpolatePress = (pressedValue: number) =>
+      pressProgress.interpolate({
+        inputRange: [0, 1],
+        outputRange: [1, pressedValue],
+      });
+    return {
+      opacity: interpolatePress(0.85),
+      transform: [
+        { scale: interpolatePress(isMotionReduced ? 1 : MOTION.pressScale) },
+      ],
+    };
+  }, [pressProgress, isMotionReduced]);
 
   return (
     <AnimatedPressable
@@ -48,18 +57,7 @@ export function Touchable({
       onPress={() => onPress()}
       onPressIn={() => animatePress(1)}
       onPressOut={() => animatePress(0)}
-      style={[
-        styles.target,
-        style,
-        {
-          opacity: interpolatePress(0.85),
-          transform: [
-            {
-              scale: interpolatePress(isMotionReduced ? 1 : MOTION.pressScale),
-            },
-          ],
-        },
-      ]}
+      style={[styles.target, style, pressStyle]}
       {...props}
     />
   );
