@@ -33,6 +33,13 @@ export const orders = {
     noMatchMessage:
       'Revisa el número o prueba con el inicio del nombre del cliente.',
   },
+  selection: {
+    emptyTitle: 'Ningún pedido seleccionado',
+    emptyMessage: 'Toca un pedido de la lista para atenderlo aquí.',
+  },
+  announcement_one: 'Pedido nuevo #{{number}}',
+  announcement_many: '{{count}} pedidos nuevos',
+  announcement_other: '{{count}} pedidos nuevos',
   status: {
     pending: 'Nuevo',
     accepted: 'Aceptado',
