@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../theme';
@@ -19,14 +20,6 @@ export function Switch({
   accessibilityLabel,
   isDisabled = false,
 }: SwitchProps) {
-  const { colors } = useTheme();
-  const transitionDuration = useReducedMotion() ? 0 : MOTION.pressDurationMs;
-  const thumbStyle = {
-    backgroundColor: colors.onFill,
-    transform: [{ translateX: value ? THUMB_TRAVEL : 0 }],
-    transitionProperty: 'transform',
-    transitionDuration,
-  } as const;
   return (
     <Touchable
       role="switch"
@@ -36,20 +29,38 @@ export function Switch({
       onPress={() => onChange(!value)}
       style={styles.target}
     >
-      <View
-        style={[
-          styles.track,
-          isDisabled && styles.disabled,
-          {
-            backgroundColor: value ? colors.positiveFill : colors.controlTrack,
-          },
-        ]}
-      >
-        <Animated.View style={[styles.thumb, thumbStyle]} />
-      </View>
+      <Track value={value} isDisabled={isDisabled} />
     </Touchable>
   );
 }
+
+// A recycled list row usually changes only the label, so the animated part is memoized.
+const Track = memo(function TrackView({
+  value,
+  isDisabled,
+}: Pick<SwitchProps, 'value' | 'isDisabled'>) {
+  const { colors } = useTheme();
+  const transitionDuration = useReducedMotion() ? 0 : MOTION.pressDurationMs;
+  const thumbStyle = {
+    backgroundColor: colors.onFill,
+    transform: [{ translateX: value ? THUMB_TRAVEL : 0 }],
+    transitionProperty: 'transform',
+    transitionDuration,
+  } as const;
+  return (
+    <View
+      style={[
+        styles.track,
+        isDisabled && styles.disabled,
+        {
+          backgroundColor: value ? colors.positiveFill : colors.controlTrack,
+        },
+      ]}
+    >
+      <Animated.View style={[styles.thumb, thumbStyle]} />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center' },
