@@ -49,6 +49,12 @@ test.each(['xylophone', '1181', '.*'])('finds nothing for %s', query => {
   expect(searchNames(query)).toEqual([]);
 });
 
+test('adds no typo from an earlier query to a literal match', () => {
+  searchNames('milk chedar');
+
+  expect(searchNames('milk')).toEqual(['Milk, whole', 'Almond milk']);
+});
+
 test('returns every product for a blank query', () => {
   expect(searchProducts(products, ' ')).toBe(products);
 });

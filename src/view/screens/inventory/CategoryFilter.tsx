@@ -1,5 +1,5 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, ChipGroup, Sheet } from '../../../design-system';
@@ -9,6 +9,7 @@ import {
   listCategories,
 } from '../../../shared/products/categories';
 import { SearchField } from '../../elements/SearchField';
+import type { InventoryFilter } from './useInventoryFilter';
 
 const MAX_OPTION_COUNT = 30;
 const ALL_CATEGORIES = '';
@@ -16,10 +17,12 @@ const ALL_CATEGORIES = '';
 interface CategoryFilterProps {
   products: readonly Product[];
   category: string | null;
-  onChange: (category: string | null) => void;
+  onChange: (changes: Partial<InventoryFilter>) => void;
 }
 
-export function CategoryFilter(props: CategoryFilterProps) {
+export const CategoryFilter = memo(function CategoryFilterView(
+  props: CategoryFilterProps,
+) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -34,7 +37,7 @@ export function CategoryFilter(props: CategoryFilterProps) {
       {isOpen && <CategorySheet {...props} onClose={() => setIsOpen(false)} />}
     </>
   );
-}
+});
 
 function CategorySheet({
   products,
@@ -70,7 +73,7 @@ function CategorySheet({
         ]}
         value={category ?? ALL_CATEGORIES}
         onChange={value => {
-          onChange(value === ALL_CATEGORIES ? null : value);
+          onChange({ category: value === ALL_CATEGORIES ? null : value });
           onClose();
         }}
       />

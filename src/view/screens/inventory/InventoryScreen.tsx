@@ -1,5 +1,3 @@
-import FileUp from 'lucide-react-native/icons/file-up';
-import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import {
@@ -8,23 +6,21 @@ import {
   type ScreenHeaderProps,
 } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useProducts } from '../../../hooks/useProducts';
-import type { TabScreenProps } from '../../../shared/routes';
 import { QueryContent } from '../../elements/QueryContent';
 import { Screen } from '../../elements/Screen';
 import { CategoryFilter } from './CategoryFilter';
 import { NoMatches, NoProducts } from './EmptyStates';
+import { InventoryActions } from './InventoryActions';
 import { InventoryToolbar } from './InventoryToolbar';
 import { ProductList } from './ProductList';
 import { SelectButton, SwitchSelectionButton } from './SelectionControls';
 import { NO_FILTER, useInventoryFilter } from './useInventoryFilter';
 import { useSelection } from './useSelection';
 
-export function InventoryScreen({ navigation }: TabScreenProps<'Inventory'>) {
+export function InventoryScreen() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const isOffline = useIsOffline();
   const query = useProducts();
   const { filter, changeFilter, visibleProducts = [] } = useInventoryFilter();
   const selection = useSelection();
@@ -55,23 +51,7 @@ export function InventoryScreen({ navigation }: TabScreenProps<'Inventory'>) {
             count: products.length,
             total: formatNumber(products.length),
           }),
-        actions: (
-          <>
-            <IconButton
-              icon={FileUp}
-              accessibilityLabel={t('inventory.importProducts')}
-              isDisabled={isOffline}
-              onPress={() => navigation.navigate('ProductImport')}
-            />
-            <IconButton
-              variant="primary"
-              icon={Plus}
-              accessibilityLabel={t('inventory.addProduct')}
-              isDisabled={isOffline}
-              onPress={() => navigation.navigate('ProductForm')}
-            />
-          </>
-        ),
+        actions: <InventoryActions />,
       };
 
   return (
@@ -106,7 +86,7 @@ export function InventoryScreen({ navigation }: TabScreenProps<'Inventory'>) {
               <CategoryFilter
                 products={products}
                 category={filter.category}
-                onChange={category => changeFilter({ category })}
+                onChange={changeFilter}
               />
               {visibleProducts.length > 0 && (
                 <SelectButton

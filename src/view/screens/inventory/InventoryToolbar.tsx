@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { IconButton, SegmentedControl } from '../../../design-system';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { IconButton } from '../../../design-system';
 import type { Product } from '../../../shared/api/schema.generated';
 import { matchesCode } from '../../../shared/utils/barcode';
 import { SearchField } from '../../elements/SearchField';
+import { StockFilter } from './StockFilter';
 import type { InventoryFilter } from './useInventoryFilter';
 
 interface InventoryToolbarProps {
@@ -22,20 +22,9 @@ export function InventoryToolbar({
   onChange,
 }: InventoryToolbarProps) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const navigation = useNavigation();
   const inputRef = useRef<TextInput>(null);
   const [isAwaitingScan, setIsAwaitingScan] = useState(false);
-  const outOfStockCount = useMemo(
-    () => products.filter(product => product.stockCount === 0).length,
-    [products],
-  );
-  const outOfStockLabel =
-    outOfStockCount > 0
-      ? t('inventory.filters.outOfStockWithCount', {
-          total: formatNumber(outOfStockCount),
-        })
-      : t('inventory.filters.outOfStock');
 
   // A handheld scanner acts as a keyboard: it types the code into the focused field, followed by Enter.
   function awaitScan(): void {
@@ -72,14 +61,10 @@ export function InventoryToolbar({
           />
         }
       />
-      <SegmentedControl<InventoryFilter['stock']>
-        options={[
-          { value: 'all', label: t('inventory.filters.all') },
-          { value: 'inStock', label: t('inventory.filters.inStock') },
-          { value: 'outOfStock', label: outOfStockLabel },
-        ]}
-        value={filter.stock}
-        onChange={stock => onChange({ stock })}
+      <StockFilter
+        products={products}
+        stock={filter.stock}
+        onChange={onChange}
       />
     </>
   );

@@ -130,7 +130,6 @@ function ProductControls({
   return (
     <>
       <StockField
-        key={product.id}
         product={product}
         isDisabled={isOffline}
         onSave={actions.saveStockCount}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import {
@@ -21,22 +22,28 @@ interface StockFieldProps {
   onSave: ProductActions['saveStockCount'];
 }
 
-/** Shows the live count, and saves a typed one when the field loses focus. Key it by product, so that a draft is never recycled. */
+/** Shows the live count, and saves a typed one when the field loses focus. */
 export function StockField({ product, isDisabled, onSave }: StockFieldProps) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const [draft, setDraft] = useState<{
+  const [draft, setDraft] = useRecyclingState<{
     text: string;
     original: Product;
-  } | null>(null);
-  const [isSaving, setIsSaving] = useState(false);
+  } | null>(null, [product.id]);
+  const [isSaving, setIsSaving] = useRecyclingState(false, [product.id]);
+  const inputRef = useRef<TextInput>(null);
   const text = draft?.text ?? String(product.stockCount);
   const width = Math.max(
     MIN_WIDTH,
     text.length * DIGIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) +
       SPACING.lg,
   );
+
+  // When the row is recycled, further keys must not edit the product that took it over.
+  useEffect(() => {
+    inputRef.current?.blur();
+  }, [product.id]);
 
   async function saveDraft(): Promise<void> {
     if (draft && draft.text !== '') {
@@ -49,6 +56,7 @@ export function StockField({ product, isDisabled, onSave }: StockFieldProps) {
 
   return (
     <TextInput
+      ref={inputRef}
       aria-label={t('inventory.row.stock', { name: product.name })}
       aria-busy={isSaving}
       value={text}

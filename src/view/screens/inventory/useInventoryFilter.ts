@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useProductSearch } from '../../../hooks/useProducts';
 import type { Product } from '../../../shared/api/schema.generated';
 
@@ -32,10 +32,16 @@ export function useInventoryFilter() {
   const { searchText, stock, category } = filter;
   const matches = useProductSearch(searchText).data;
   const visibleProducts = useMemo(
-    () => matches?.filter(product => matchesFilter(product, stock, category)),
+    () =>
+      stock === 'all' && category === null
+        ? matches
+        : matches?.filter(product => matchesFilter(product, stock, category)),
     [matches, stock, category],
   );
-  const changeFilter = (changes: Partial<InventoryFilter>) =>
-    setFilter(current => ({ ...current, ...changes }));
+  const changeFilter = useCallback(
+    (changes: Partial<InventoryFilter>) =>
+      setFilter(current => ({ ...current, ...changes })),
+    [],
+  );
   return { filter, changeFilter, visibleProducts };
 }
