@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { ProductChangePage } from '../src/shared/api/schema.generated';
 import { expect, test as base } from './support/fixtures';
 
 const test = base.extend<{ inventory: Page }>({
@@ -15,6 +16,7 @@ const getStockField = (page: Page, name: string) =>
   page.getByLabel(`Stock of ${name}`);
 const getButton = (page: Page, name: string) =>
   page.getByRole('button', { name });
+const getRows = (page: Page) => page.getByTestId('product-row');
 
 async function enterStock(page: Page, name: string, text: string) {
   await getStockField(page, name).fill(text);
@@ -82,9 +84,91 @@ test('selected products are switched off until tomorrow together', async ({
   await getButton(inventory, 'Switch on or off').click();
   await getButton(inventory, 'Off until tomorrow').click();
 
-  await expect(
-    inventory.getByTestId('product-row').getByText('Off until tomorrow'),
-  ).toHaveCount(2);
+  await expect(getRows(inventory).getByText('Off until tomorrow')).toHaveCount(
+    2,
+  );
+});
+
+test('the stock filter separates products with and without stock', async ({
+  inventory,
+}) => {
+  await enterStock(inventory, 'Banana', '0');
+
+  await inventory.getByRole('tab', { name: 'Out of stock 1' }).click();
+  await expect(getRows(inventory)).toHaveText([/Banana/]);
+
+  await inventory.getByRole('tab', { name: 'In stock' }).click();
+  await expect(getRows(inventory)).toHaveCount(5);
+  await expect(getStockField(inventory, 'Banana')).toBeHidden();
+});
+
+test('the category filter narrows the search results', async ({
+  inventory,
+}) => {
+  await inventory.getByLabel('Search name or SKU').fill('m');
+  await expect(getRows(inventory)).toHaveCount(3);
+
+  await getButton(inventory, 'All categories').click();
+  await inventory.getByRole('dialog').getByText('Fruit and veg').click();
+
+  await expect(getRows(inventory)).toHaveText([/Mango/]);
+});
+
+test('an order lowers the stock of a search result', async ({
+  backend,
+  store,
+  inventory,
+}) => {
+  await inventory.getByLabel('Search name or SKU').fill('mlik');
+  await backend.placeOrder(store);
+
+  await expect(getStockField(inventory, 'Whole milk 1 L')).toHaveValue('498');
+  await expect(getRows(inventory)).toHaveCount(1);
+});
+
+test('a typed count never moves to the product that takes over its row', async ({
+  backend,
+  store,
+  inventory,
+}) => {
+  const send = await backend.signIn(store.retailer, 'retailer');
+  await inventory.getByLabel('Search name or SKU').fill('banana');
+  await getStockField(inventory, 'Banana').fill('20');
+  await send('POST', '/products', {
+    name: 'Dried banana',
+    sku: '4012',
+    category: 'Snacks',
+    priceMinor: 150,
+    stockCount: 7,
+  });
+  await send('DELETE', `/products/${store.products[3].id}`);
+
+  await expect(getRows(inventory)).toHaveText([/Dried banana/]);
+  await expect(getStockField(inventory, 'Dried banana')).toHaveValue('7');
+  await expect(getStockField(inventory, 'Dried banana')).not.toBeFocused();
+});
+
+test('a list that is ahead of a restored server is fetched again in full', async ({
+  store,
+  inventory,
+}) => {
+  // The device receives a deletion at a revision that the server does not have, as after a restore from backup.
+  const lostChanges: ProductChangePage = {
+    items: [],
+    deletedIds: [store.products[0].id],
+    revision: 1000,
+    nextCursor: null,
+  };
+  await inventory.route(/\/products\?sinceRevision=/, route =>
+    route.fulfill({ json: lostChanges }),
+  );
+  await inventory.reload();
+  await expect(inventory.getByText('5 products')).toBeVisible();
+
+  await inventory.unrouteAll();
+  await inventory.reload();
+
+  await expect(inventory.getByText('6 products')).toBeVisible();
 });
 
 test('a scanned barcode opens its product', async ({ inventory }) => {
@@ -132,7 +216,7 @@ test('the first product is added with a decimal comma and a photo', async ({
   await getButton(page, 'Add product').last().click();
 
   await expect(page.getByText('$1.50 · B1')).toBeVisible();
-  await expect(page.getByTestId('product-row').locator('img')).toHaveAttribute(
+  await expect(getRows(page).locator('img')).toHaveAttribute(
     'src',
     /size=thumbnail/,
   );
