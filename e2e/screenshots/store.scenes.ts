@@ -84,6 +84,26 @@ defineSheetScene('dashboard-busy-sheet', '/home', /Busy mode/);
 defineScene('dashboard-paused', context =>
   openWithSettings(context, '/home', PAUSED),
 );
+defineScreenScenes('dashboard', async ({ backend, store, openApp }) => {
+  await backend.advanceOrder(
+    store,
+    await backend.placeOrder(store),
+    'completed',
+  );
+  await backend.advanceOrder(
+    store,
+    await backend.placeOrder(store),
+    'preparing',
+  );
+  await backend.placeOrder(store, {
+    customerFirstName: 'Tom',
+    fulfilment: 'pickup',
+  });
+  await backend.placeOrder(store);
+  const page = await openApp(store.retailer, 'retailer');
+  await page.getByTestId('order-1004').waitFor();
+  return page;
+});
 defineScene('dashboard-busy', async context => {
   await context.backend.placeOrder(context.store);
   return openWithSettings(context, '/home', BUSY);

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '../theme';
 import { RADIUS, SIZE, SPACING } from '../tokens';
 import { Icon } from './Icon';
-import { Row } from './Stack';
+import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -32,15 +32,17 @@ export function FieldButton({
       onPress={onPress}
       style={[styles.field, { borderColor, backgroundColor: colors.card }]}
     >
-      <Row fill wrap justify="space-between" style={styles.texts}>
-        <Text color="textSecondary">{label}</Text>
+      <Column fill>
+        <Text variant="caption" color="textSecondary">
+          {label}
+        </Text>
         <Text
           variant="rowTitle"
           color={isDisabled ? 'textTertiary' : 'textPrimary'}
         >
           {valueText}
         </Text>
-      </Row>
+      </Column>
       <Icon icon={ChevronDown} size={18} color="textSecondary" />
     </Touchable>
   );
@@ -53,9 +55,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     minHeight: SIZE.button,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
-  texts: { columnGap: SPACING.sm },
 });

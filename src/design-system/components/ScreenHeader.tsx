@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING } from '../tokens';
+import { useLayout } from '../useLayout';
 import { useCardStyle } from './Card';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
@@ -23,6 +24,7 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   return (
     <Row gap="sm" style={[useCardStyle(), styles.header]}>
       {onBack && (
@@ -35,8 +37,8 @@ export function ScreenHeader({
       <Column fill style={styles.titles}>
         <Text
           role="heading"
-          variant="title"
-          numberOfLines={1}
+          variant={isCompact ? 'rowTitle' : 'title'}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.4}
         >
           {title}

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { IconComponent } from '../icons/types';
 import { useTheme } from '../theme';
 import { RADIUS, SPACING } from '../tokens';
+import { useLayout } from '../useLayout';
 import { GradientFill } from './GradientFill';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -26,6 +27,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: OptionGroupProps<Value>) {
   const { colors } = useTheme();
+  const { isCompact } = useLayout();
   return (
     <View
       style={[
@@ -62,7 +64,7 @@ export function SegmentedControl<Value extends string>({
                   variant="label"
                   color={color}
                   numberOfLines={1}
-                  style={styles.label}
+                  style={isCompact ? styles.compactLabel : styles.label}
                 >
                   {option.label}
                 </Text>
@@ -85,9 +87,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.tile,
     overflow: 'hidden',
   },
   label: { fontSize: 13 },
+  compactLabel: { fontSize: 12 },
 });

@@ -10,6 +10,7 @@ import {
   SummaryCard,
   Text,
   Touchable,
+  useLayout,
   useTheme,
 } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -30,6 +31,7 @@ export function DaySummary({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isCompact } = useLayout();
   const { formatMoney } = useFormatters();
   const navigation = useNavigation();
   return (
@@ -77,7 +79,11 @@ export function DaySummary({
             >
               {counts[name]}
             </Text>
-            <Text variant="caption" color="onSummaryMuted">
+            <Text
+              variant="caption"
+              color="onSummaryMuted"
+              style={isCompact && styles.compactLabel}
+            >
               {t(`dashboard.counts.${name}`)}
             </Text>
           </Touchable>
@@ -91,8 +97,8 @@ const styles = StyleSheet.create({
   counts: {
     borderTopWidth: 1,
     paddingTop: SPACING.md,
-    columnGap: 2,
     rowGap: SPACING.sm,
   },
   count: { alignItems: 'center' },
+  compactLabel: { fontSize: 11, letterSpacing: -0.2 },
 });

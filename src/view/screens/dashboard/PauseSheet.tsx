@@ -44,4 +44,4 @@ export function PauseSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-const styles = StyleSheet.create({ choice: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({ choice: { flexGrow: 1, flexBasis: '45%' } });
