@@ -1,4 +1,4 @@
-import type { Account, AccountRole, Session } from '../../../src/shared/api/schema.generated';
+import type { Account, AccountRole, LoginRequest, Session } from '../../../src/shared/api/schema.generated';
 import testLogins from '../../accounts.json';
 import { Refusal, type Handlers } from './routes';
 import { NOW, STORE } from './sampleData';
@@ -38,6 +38,10 @@ export const USERS = {
 
 export function createSession(role: AccountRole): Session {
   return { accessToken: TOKENS[role], refreshToken: TOKENS[role], account: USERS[role].account };
+}
+
+export function createLogin(role: AccountRole): LoginRequest {
+  return { email: USERS[role].account.email, password: USERS[role].password, role };
 }
 
 export function findSession(token: string): Session {

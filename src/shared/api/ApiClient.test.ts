@@ -5,7 +5,11 @@ import {
 } from '../../../dev/stand-ins/KeyValueStorage';
 import { FakeApiServer } from '../../../dev/stand-ins/server/FakeApiServer';
 import { Refusal } from '../../../dev/stand-ins/server/routes';
-import { createSession, TOKENS } from '../../../dev/stand-ins/server/users';
+import {
+  createLogin,
+  createSession,
+  TOKENS,
+} from '../../../dev/stand-ins/server/users';
 import type { TokenStorage } from '../services/TokenStorage';
 import { ApiClient } from './ApiClient';
 
@@ -57,6 +61,14 @@ describe('after a 401', () => {
     expect(server.listRequests('POST /auth/refresh')).toHaveLength(1);
   });
 
+  test('a second 401 signs out', async () => {
+    server.setFailure('GET /store', new Refusal(401, 'unauthenticated'));
+
+    await expect(getStore()).rejects.toMatchObject({ status: 401 });
+
+    expect(await tokenStorage.loadSession()).toBeNull();
+  });
+
   test('a refused refresh signs out', async () => {
     server.setFailure(
       'POST /auth/refresh',
@@ -89,6 +101,36 @@ describe('after a 401', () => {
     await expect(getStore()).rejects.toMatchObject({ status: 401 });
 
     expect(await tokenStorage.loadSession()).toBeNull();
+  });
+});
+
+describe('a response that arrives after another account has signed in', () => {
+  beforeEach(getStore);
+
+  async function switchToPicker(): Promise<void> {
+    await client.sessions.signOut();
+    await client.sessions.signIn(createLogin('picker'));
+  }
+
+  test('is discarded', async () => {
+    server.setHandler('GET /store', async () => {
+      await switchToPicker();
+      return server.data.store;
+    });
+
+    await expect(getStore()).rejects.toMatchObject({ status: 401 });
+  });
+
+  test('is not retried with the token of that account if it is a 401', async () => {
+    const requestCount = server.listRequests('GET /store').length;
+    server.setHandler('GET /store', async () => {
+      await switchToPicker();
+      throw new Refusal(401, 'unauthenticated');
+    });
+
+    await expect(getStore()).rejects.toMatchObject({ status: 401 });
+
+    expect(server.listRequests('GET /store')).toHaveLength(requestCount + 1);
   });
 });
 

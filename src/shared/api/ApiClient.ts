@@ -1,7 +1,7 @@
 import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { REQUEST_TIMEOUT_MS } from '../../config';
 import type { DeviceServices } from '../services/DeviceServices';
-import { isOutcomeUnknown, toApiError } from './ApiError';
+import { isOutcomeUnknown, SIGNED_OUT_ERROR, toApiError } from './ApiError';
 import { IdempotencyKeys } from './IdempotencyKeys';
 import type { Account } from './schema.generated';
 import { SessionManager } from './SessionManager';
@@ -84,26 +84,45 @@ export class ApiClient {
     }
   }
 
+  /** Refreshes the token once after a 401, and signs out after a second 401. */
   private async sendAuthorized<Body>(request: ApiRequest): Promise<Body> {
-    const sendWithToken = async (accessToken: string) => {
-      const headers = {
-        ...request.headers,
-        Authorization: `Bearer ${accessToken}`,
-      };
-      return (await this.http.request<Body>({ ...request, headers })).data;
-    };
-    const accountId = this.sessions.getAccountId();
     const accessToken = await this.sessions.getAccessToken();
     try {
-      return await sendWithToken(accessToken);
+      return await this.sendWithToken(request, accessToken);
     } catch (error) {
-      if (
-        toApiError(error).status !== 401 ||
-        this.sessions.getAccountId() !== accountId
-      ) {
+      if (error === SIGNED_OUT_ERROR || toApiError(error).status !== 401) {
         throw error;
       }
-      return sendWithToken(await this.sessions.replaceAccessToken(accessToken));
     }
+
+    const refreshedToken = await this.sessions.replaceAccessToken(accessToken);
+    try {
+      return await this.sendWithToken(request, refreshedToken);
+    } catch (error) {
+      if (error !== SIGNED_OUT_ERROR && toApiError(error).status === 401) {
+        await this.sessions.revokeAccessToken(refreshedToken);
+      }
+      throw error;
+    }
+  }
+
+  /** Discards a response that arrives after its account has signed out, so that it cannot reach the next account. */
+  private async sendWithToken<Body>(
+    request: ApiRequest,
+    accessToken: string,
+  ): Promise<Body> {
+    const accountId = this.sessions.getAccountId();
+    const headers = {
+      ...request.headers,
+      Authorization: `Bearer ${accessToken}`,
+    };
+    const response = await this.http
+      .request<Body>({ ...request, headers })
+      .finally(() => {
+        if (this.sessions.getAccountId() !== accountId) {
+          throw SIGNED_OUT_ERROR;
+        }
+      });
+    return response.data;
   }
 }

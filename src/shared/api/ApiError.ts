@@ -11,7 +11,7 @@ export interface ApiError extends ErrorBody {
 
 const GATEWAY_STATUSES = [502, 503, 504];
 
-export function isApiError(value: unknown): value is ApiError {
+function isApiError(value: unknown): value is ApiError {
   return (
     typeof value === 'object' &&
     value !== null &&
@@ -27,6 +27,12 @@ export function createApiError(
 ): ApiError {
   return { status, code, message, fieldErrors: [] };
 }
+
+export const SIGNED_OUT_ERROR = createApiError(
+  'unauthenticated',
+  'the session has ended',
+  401,
+);
 
 export function toApiError(error: unknown): ApiError {
   if (isApiError(error)) {

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import { jwtDecode } from 'jwt-decode';
 import type { TokenStorage } from '../services/TokenStorage';
-import { createApiError, toApiError } from './ApiError';
+import { SIGNED_OUT_ERROR, toApiError } from './ApiError';
 import type {
   Account,
   AccountRole,
@@ -16,11 +16,6 @@ interface AccessTokenClaims {
 }
 
 const EXPIRY_MARGIN_MS = 30_000;
-const SIGNED_OUT_ERROR = createApiError(
-  'unauthenticated',
-  'the session has ended',
-  401,
-);
 
 /** Owns the tokens. They are kept in memory too, because a locked phone's keychain cannot be read. */
 export class SessionManager {
@@ -83,6 +78,13 @@ export class SessionManager {
       this.pendingRefresh = null;
     });
     return this.pendingRefresh;
+  }
+
+  /** Ends the session if the server refused `accessToken` although it was just refreshed. */
+  async revokeAccessToken(accessToken: string): Promise<void> {
+    if (this.session?.accessToken === accessToken) {
+      await this.endSession();
+    }
   }
 
   getAccountId(): string | undefined {

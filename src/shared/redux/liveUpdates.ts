@@ -61,7 +61,7 @@ export function startLiveUpdates(): AppThunk<() => void> {
       onOpen() {
         dispatch(streamStateChanged(true));
         dispatch(reachabilityChanged(true));
-        resync();
+        refetchAll();
       },
       onEvent: handleEvent,
       onDown() {
@@ -74,7 +74,7 @@ export function startLiveUpdates(): AppThunk<() => void> {
     let isBacklogDue = false;
     let isStopped = false;
 
-    function resync(): void {
+    function refetchAll(): void {
       dispatch(refreshTags(TAG_TYPES));
       fetchBacklog();
     }
@@ -90,7 +90,7 @@ export function startLiveUpdates(): AppThunk<() => void> {
       dispatch(clockOffsetMeasured(Date.parse(serverTime) - Date.now()));
       if (selectIsOffline(getState())) {
         dispatch(reachabilityChanged(true));
-        resync();
+        refetchAll();
       }
       if (isBacklogDue) {
         fetchBacklog();
@@ -104,7 +104,7 @@ export function startLiveUpdates(): AppThunk<() => void> {
       } else if (event.push) {
         inbox.receiveMessage(event.push);
       } else if (event.type === 'resync') {
-        resync();
+        refetchAll();
       } else {
         dispatch(refreshTags(getStaleTags(event)));
       }

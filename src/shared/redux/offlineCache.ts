@@ -4,7 +4,6 @@ import { baseApi } from './baseApi';
 import { dashboardApi } from './dashboardApi';
 import { ordersApi } from './ordersApi';
 import type { sessionSlice } from './sessionSlice';
-import type { AppThunk } from './store';
 import { storeApi } from './storeApi';
 import { teamApi } from './teamApi';
 import { walletApi } from './walletApi';
@@ -93,23 +92,4 @@ export function createOfflineCacheMiddleware(
     }
     return result;
   };
-}
-
-/** Returns a value that `writeCachedValue` stored for the account, for data that is not one query's result. */
-export function readCachedValue<Value>(
-  accountId: string,
-  key: string,
-): AppThunk<Value | undefined> {
-  return (_dispatch, _getState, { cache }) =>
-    cache.getValue<Value>(accountId, key);
-}
-
-/** Pass the `accountId` that was signed in when the data was requested. */
-export function writeCachedValue(
-  accountId: string,
-  key: string,
-  value: unknown,
-): AppThunk {
-  return (_dispatch, _getState, { cache }) =>
-    cache.setValue(accountId, key, value);
 }

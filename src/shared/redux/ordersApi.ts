@@ -1,5 +1,10 @@
-import type { QueryReturnValue } from '@reduxjs/toolkit/query';
-import { toApiError, type ApiError } from '../api/ApiError';
+import type { BaseQueryApi, QueryReturnValue } from '@reduxjs/toolkit/query';
+import {
+  createApiError,
+  SIGNED_OUT_ERROR,
+  toApiError,
+  type ApiError,
+} from '../api/ApiError';
 import type {
   MemberRole,
   Order,
@@ -11,8 +16,10 @@ import type {
 } from '../api/schema.generated';
 import { SerialQueues } from '../utils/SerialQueues';
 import { baseApi, CURSOR_PAGING } from './baseApi';
+import { selectIsOffline } from './connectionSlice';
 import { pickRequested, pickSettled } from './pendingPicksSlice';
 import { refreshTags } from './refreshTags';
+import { selectAccount } from './sessionSlice';
 import type { AppDispatch, AppThunk, RootState } from './store';
 
 export interface OrderListQuery {
@@ -34,15 +41,28 @@ const writeQueues = new SerialQueues();
 
 type OrderResult = QueryReturnValue<Order, ApiError, {} | undefined>;
 
+/** A write whose turn comes while offline or after a sign-out fails, so that it is never sent later or as another account. */
 function sendInOrder(
   orderId: string,
+  api: Pick<BaseQueryApi, 'getState'>,
   sendRequest: () => unknown,
 ): Promise<OrderResult> {
-  return writeQueues.enqueueTask(orderId, sendRequest) as Promise<OrderResult>;
+  const getState = api.getState as () => RootState;
+  const accountId = selectAccount(getState())?.id;
+
+  return writeQueues.enqueueTask(orderId, () => {
+    if (selectAccount(getState())?.id !== accountId) {
+      return { error: SIGNED_OUT_ERROR };
+    }
+    if (selectIsOffline(getState())) {
+      return { error: createApiError('unreachable', 'the app is offline') };
+    }
+    return sendRequest();
+  }) as Promise<OrderResult>;
 }
 
 /** The lifecycle of a mutation that answers with the changed order. */
-export async function applyOrderMutation(
+async function applyOrderMutation(
   _request: unknown,
   {
     dispatch,
@@ -86,8 +106,8 @@ export const ordersApi = baseApi.injectEndpoints({
       Order,
       { orderId: string } & TransitionRequest
     >({
-      queryFn: ({ orderId, ...data }, _api, _options, sendQuery) =>
-        sendInOrder(orderId, () =>
+      queryFn: ({ orderId, ...data }, api, _options, sendQuery) =>
+        sendInOrder(orderId, api, () =>
           sendQuery({
             method: 'POST',
             url: `/orders/${orderId}/transition`,
@@ -111,8 +131,8 @@ export const ordersApi = baseApi.injectEndpoints({
       Order,
       { orderId: string; itemId: string } & OrderItemUpdate
     >({
-      queryFn: ({ orderId, itemId, ...data }, _api, _options, sendQuery) =>
-        sendInOrder(orderId, () =>
+      queryFn: ({ orderId, itemId, ...data }, api, _options, sendQuery) =>
+        sendInOrder(orderId, api, () =>
           sendQuery({
             method: 'PATCH',
             url: `/orders/${orderId}/items/${itemId}`,
@@ -195,10 +215,12 @@ export function selectNewestOrder(
 function cacheOrder(order: Order): AppThunk {
   return (dispatch, getState) => {
     if (selectNewerOrder(getState(), order) === order) {
+      // Without keepRequestState, the newer response of a refetch that is already running would be discarded.
       dispatch(
-        ordersApi.util.upsertQueryEntries([
-          { endpointName: 'getOrder', arg: order.id, value: order },
-        ]),
+        ordersApi.util.upsertQueryEntries(
+          [{ endpointName: 'getOrder', arg: order.id, value: order }],
+          { keepRequestState: true },
+        ),
       );
     }
   };

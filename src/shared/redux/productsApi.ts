@@ -195,12 +195,10 @@ export const productsApi = baseApi.injectEndpoints({
         }
         const data = new FormData();
         image.appendTo(data, 'photo');
-        // Outside a browser axios would default to a URL-encoded content type, which Android refuses for a form.
         return {
           method: 'PUT',
           url,
           data,
-          headers: { 'Content-Type': 'multipart/form-data' },
           timeout: PHOTO_UPLOAD_TIMEOUT_MS,
         };
       },
