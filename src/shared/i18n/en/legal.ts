@@ -49,11 +49,11 @@ export const legal = {
       },
       account: {
         heading: 'Your account',
-        body: 'We store your name, email address, role and store, and a one-way hash of your password, never the password itself. Each signed-in device has a session and a token for its alerts. To stop password guessing, we count recent sign-in attempts by email address and network address.',
+        body: 'We store your name, email address, role and store, and a one-way hash of your password, never the password itself. Each signed-in device has a session and a token for its alerts. To stop password guessing, we count recent sign-in attempts and password reset requests by email address and network address.',
       },
       store: {
         heading: 'Your store and team',
-        body: 'We store the store’s hours, settings, products, product photos and wallet entries, and each team member’s name, role and phone number. Orders record who accepted, picked and delivered them, and when.',
+        body: 'We store the store’s hours, settings, products, product photos and wallet entries, and each team member’s name, role and phone number. Orders record who accepted, picked, changed and delivered them, and when. A product file that you import is kept until you confirm it, and for about a day if you don’t.',
       },
       customers: {
         heading: 'Customers',
@@ -61,15 +61,15 @@ export const legal = {
       },
       access: {
         heading: 'Who can see what',
-        body: 'Retailers see their own store only. Pickers see only the orders assigned to them, without prices or addresses. The marketplace sees stores, products, orders and wallet entries. Your support messages are stored and emailed to the support team with your name, email address and store; nobody else at your store can read them.',
+        body: 'Retailers see their own store only. Pickers see only the orders assigned to them, without prices or addresses. The marketplace sees stores, products, orders and wallet entries, and shows your store and products to its customers. Product photos are public: anyone with a photo’s link can see it. Your support messages are stored and emailed to the support team with your name, email address and store; nobody else at your store can read them.',
       },
       device: {
         heading: 'On this device',
-        body: 'The app keeps your sign-in in the device’s secure storage, a copy of your latest lists for offline reading, and your preferences. Signing out removes the sign-in and the lists, and leaves a token that marks this device as one you have used. The camera, photos and files are used only when you choose one to add, and something leaves through the share sheet only when you share it. The app doesn’t read your location or contacts.',
+        body: 'The app keeps your sign-in in the device’s secure storage, your preferences and, for offline reading, a copy of your latest lists with the customer and team details that they show. Signing out removes the sign-in and the lists, and leaves a token that marks this device as one you have used. The camera, photos and files are used only when you choose one to add, and something leaves through the share sheet only when you share it. The app doesn’t read your location or contacts.',
       },
       retention: {
         heading: 'How long we keep it',
-        body: 'Orders and wallet entries are the store’s business records, and aren’t deleted automatically. When a retailer removes a team member, that person can no longer sign in, and past orders keep their name.',
+        body: 'Orders, with their customers’ details, wallet entries and support messages are the store’s business records, and aren’t deleted automatically. When a retailer removes a team member, that person can no longer sign in and their phone number and email address are erased. Their name is kept, and stays on past orders.',
       },
       rights: {
         heading: 'Your choices',
