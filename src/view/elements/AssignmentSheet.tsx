@@ -23,6 +23,8 @@ import type {
 import { useAssignMemberMutation } from '../../shared/redux/ordersApi';
 import { useListTeamMembersQuery } from '../../shared/redux/teamApi';
 import { ActionButton } from './ActionButton';
+import { canTakeOrders } from './memberState';
+import { MemberStateBadge } from './MemberStateBadge';
 import { QueryContent } from './QueryContent';
 
 interface AssignmentSheetProps {
@@ -76,9 +78,19 @@ export function AssignmentSheet({
         />
       );
     }
-    return member.id === assignedId ? (
-      <Badge tone="success" label={t('orders.assignment.current')} />
-    ) : undefined;
+    if (member.id === assignedId) {
+      return <Badge tone="success" label={t('orders.assignment.current')} />;
+    }
+    return canTakeOrders(member) ? undefined : (
+      <MemberStateBadge member={member} />
+    );
+  }
+
+  function describeWorkload(member: TeamMember): string | undefined {
+    if (member.openOrderCount > 0) {
+      return t('orders.assignment.workload', { count: member.openOrderCount });
+    }
+    return canTakeOrders(member) ? t('orders.assignment.free') : undefined;
   }
 
   return (
@@ -111,13 +123,7 @@ export function AssignmentSheet({
                   key={member.id}
                   leading={<Avatar name={member.name} />}
                   title={member.name}
-                  subtitle={
-                    member.openOrderCount > 0
-                      ? t('orders.assignment.workload', {
-                          count: member.openOrderCount,
-                        })
-                      : t('orders.assignment.free')
-                  }
+                  subtitle={describeWorkload(member)}
                   trailing={renderState(member)}
                   isDisabled={isOffline || isLoading}
                   onPress={() => selectMember(member)}

@@ -56,7 +56,7 @@ test('saving the push token is retried until it succeeds', async () => {
   ).toEqual(['push-token-of-a-fake-device', 'push-token-of-a-fake-device']);
 });
 
-test('the ringing stops at the deadline, without word from the server', async () => {
+test('the alert stops at the deadline, without word from the server', async () => {
   server.data.ordersByTab.pending = [
     createOrder({ acceptBy: '2027-01-11T10:00:08Z' }),
   ];

@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Row, SIZE, SPACING, Text } from '../../../design-system';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { createShortage } from '../../../shared/picking/substitutes';
 import { ActionButton } from '../ActionButton';
 import { FormTextField } from '../FormTextField';
@@ -78,6 +79,7 @@ function FoundQtyForm({
   onSubmit: (foundQty: number) => void;
 }) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const { control, handleSubmit } = useForm({
     defaultValues: { foundQty: '' },
   });
@@ -97,7 +99,9 @@ function FoundQtyForm({
         enterKeyHint="done"
         maxLength={3}
         autoFocus
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={
+          isLoading || isOffline ? undefined : () => submitForm()
+        }
       />
       <ActionButton
         label={t('common.save')}

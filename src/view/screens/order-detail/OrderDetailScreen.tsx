@@ -77,9 +77,10 @@ export function OrderDetail({ orderId, onBack }: OrderViewProps) {
                   onPress={() => setOpenSheet('cancel')}
                 />
               )}
-              {openSheet === 'cancel' && (
-                <CancelOrderSheet order={order} onClose={closeSheet} />
-              )}
+              {openSheet === 'cancel' &&
+                order.allowedActions.includes('cancel') && (
+                  <CancelOrderSheet order={order} onClose={closeSheet} />
+                )}
               {openSheet && openSheet !== 'cancel' && (
                 <AssignmentSheet
                   order={order}

@@ -93,7 +93,7 @@ export function ForgotPasswordScreen({
                 name="email"
                 autoComplete="username"
                 enterKeyHint="send"
-                onSubmitEditing={() => submitForm()}
+                onSubmitEditing={isSubmitting ? undefined : () => submitForm()}
               />
               <FormErrorBanner message={errors.root?.message} />
             </Column>

@@ -86,7 +86,9 @@ export function SignInForm({
         placeholder={t('signIn.passwordPlaceholder')}
         autoComplete="current-password"
         enterKeyHint="go"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={
+          formState.isSubmitting ? undefined : () => submitForm()
+        }
       />
       <Button
         variant="link"

@@ -11,7 +11,7 @@ import {
   Touchable,
 } from '../../../design-system';
 import type { TeamMember } from '../../../shared/api/schema.generated';
-import { MemberStateBadge } from './MemberStateBadge';
+import { MemberStateBadge } from '../../elements/MemberStateBadge';
 import { useCallMember } from './useCallMember';
 
 export function MemberListItem({

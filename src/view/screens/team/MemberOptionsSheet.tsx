@@ -20,7 +20,7 @@ import {
   useResendInviteMutation,
   useUpdateMemberMutation,
 } from '../../../shared/redux/teamApi';
-import { getMemberState } from './memberState';
+import { getMemberState } from '../../elements/memberState';
 import { RowSpinner } from './RowSpinner';
 import { useCallMember } from './useCallMember';
 

@@ -19,8 +19,8 @@ import { useAssignMemberMutation } from '../../../shared/redux/ordersApi';
 import { useListMemberOrdersQuery } from '../../../shared/redux/teamApi';
 import { OrderStatusBadge } from '../../elements/OrderStatusBadge';
 import { QueryContent } from '../../elements/QueryContent';
-import { canTakeOrders } from './memberState';
-import { MemberStateBadge } from './MemberStateBadge';
+import { canTakeOrders } from '../../elements/memberState';
+import { MemberStateBadge } from '../../elements/MemberStateBadge';
 import { RowSpinner } from './RowSpinner';
 
 interface ReassignOrdersSheetProps {

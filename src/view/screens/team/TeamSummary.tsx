@@ -4,7 +4,7 @@ import type {
   MemberRole,
   TeamMember,
 } from '../../../shared/api/schema.generated';
-import { canTakeOrders, getMemberState } from './memberState';
+import { canTakeOrders, getMemberState } from '../../elements/memberState';
 
 const ROLES: readonly MemberRole[] = ['picker', 'driver'];
 

@@ -38,7 +38,7 @@ function DayHeader({ date, today }: { date: string; today?: string }) {
 }
 
 /** One row of a day's card. The rows are separate list items, because a day can have hundreds. */
-export const TransactionListItem = memo(function TransactionListItem({
+export const TransactionListItem = memo(function TransactionListItemView({
   transaction,
   isFirstOfDay,
   isLastOfDay,

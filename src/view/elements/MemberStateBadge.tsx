@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, type Tone } from '../../../design-system';
-import type { TeamMember } from '../../../shared/api/schema.generated';
+import { Badge, type Tone } from '../../design-system';
+import type { TeamMember } from '../../shared/api/schema.generated';
 import { getMemberState, type MemberState } from './memberState';
 
 const STATE_TONES: Record<MemberState, Tone> = {

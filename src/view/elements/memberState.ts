@@ -1,4 +1,4 @@
-import type { TeamMember } from '../../../shared/api/schema.generated';
+import type { TeamMember } from '../../shared/api/schema.generated';
 
 export type MemberState =
   'deactivated' | 'suspended' | 'invited' | 'busy' | 'free';
