@@ -6,6 +6,7 @@ import { createOrder } from '../../../dev/stand-ins/server/sampleData';
 import { createLogin } from '../../../dev/stand-ins/server/users';
 import type { Order } from '../api/schema.generated';
 import { ordersApi, selectNewestOrder } from './ordersApi';
+import { refreshTags } from './refreshTags';
 import { signIn, signOut } from './sessionThunks';
 import { createStore, type AppStore } from './store';
 
@@ -83,6 +84,19 @@ test('an older fetched order does not overwrite the response of a write', async 
   await flushPromises();
 
   await answerFetch(ORDER);
+
+  expect(selectNewestOrder(store.getState(), ORDER.id)?.revision).toBe(2);
+});
+
+test('a listed order keeps the response of a write while its list is refetched', async () => {
+  await store.dispatch(
+    ordersApi.endpoints.listOrders.initiate({ tab: 'active' }),
+  );
+  server.setHandler('GET /orders', () => new Promise(() => {}));
+  await setItemPicked('item-1');
+  await flushPromises();
+
+  store.dispatch(refreshTags(['OrderList', 'Order']));
 
   expect(selectNewestOrder(store.getState(), ORDER.id)?.revision).toBe(2);
 });

@@ -70,7 +70,9 @@ async function applyOrderMutation(
   }: { dispatch: AppDispatch; queryFulfilled: Promise<{ data: Order }> },
 ): Promise<void> {
   try {
-    dispatch(cacheOrder((await queryFulfilled).data));
+    const { data: order } = await queryFulfilled;
+    dispatch(cacheOrder(order));
+    dispatch(replaceListedOrder(order));
     dispatch(refreshTags(['OrderList', 'Dashboard', 'Team']));
   } catch (rejection) {
     // A refusal means that the order on screen may be stale.
@@ -221,6 +223,27 @@ function cacheOrder(order: Order): AppThunk {
           [{ endpointName: 'getOrder', arg: order.id, value: order }],
           { keepRequestState: true },
         ),
+      );
+    }
+  };
+}
+
+/** The next order event evicts an order that no screen has open, so a list needs its own copy until it is refetched. */
+function replaceListedOrder(order: Order): AppThunk {
+  return (dispatch, getState) => {
+    for (const listQuery of ordersApi.util.selectCachedArgsForQuery(
+      getState(),
+      'listOrders',
+    )) {
+      dispatch(
+        ordersApi.util.updateQueryData('listOrders', listQuery, list => {
+          for (const { items } of list.pages) {
+            const index = items.findIndex(({ id }) => id === order.id);
+            if (index !== -1 && items[index].revision < order.revision) {
+              items[index] = order;
+            }
+          }
+        }),
       );
     }
   };
