@@ -48,11 +48,11 @@ export const legal = {
       },
       account: {
         heading: 'Tu cuenta',
-        body: 'Guardamos tu nombre, correo, rol y tienda, y un hash irreversible de tu contraseña, nunca la contraseña. Cada dispositivo en el que entras tiene una sesión y un identificador para sus avisos. Para impedir que se adivinen contraseñas, contamos los intentos de acceso recientes por correo y dirección de red.',
+        body: 'Guardamos tu nombre, correo, rol y tienda, y un hash irreversible de tu contraseña, nunca la contraseña. Cada dispositivo en el que entras tiene una sesión y un identificador para sus avisos. Para impedir que se adivinen contraseñas, contamos los intentos de acceso y las solicitudes de restablecimiento recientes por correo y dirección de red.',
       },
       store: {
         heading: 'Tu tienda y tu equipo',
-        body: 'Guardamos el horario, los ajustes, los productos, sus fotos y los movimientos de la cartera, y el nombre, rol y teléfono de cada miembro del equipo. Los pedidos registran quién los aceptó, preparó y entregó, y cuándo.',
+        body: 'Guardamos el horario, los ajustes, los productos, sus fotos y los movimientos de la cartera, y el nombre, rol y teléfono de cada miembro del equipo. Los pedidos registran quién los aceptó, preparó, modificó y entregó, y cuándo. Un archivo de productos que importas se guarda hasta que lo confirmas, y alrededor de un día si no lo haces.',
       },
       customers: {
         heading: 'Clientes',
@@ -60,15 +60,15 @@ export const legal = {
       },
       access: {
         heading: 'Quién ve qué',
-        body: 'Los encargados solo ven su tienda. Los preparadores solo ven los pedidos que tienen asignados, sin precios ni direcciones. La plataforma ve tiendas, productos, pedidos y movimientos de la cartera. Tus mensajes a soporte se guardan y se envían por correo al equipo de soporte con tu nombre, correo y tienda; nadie más en tu tienda puede leerlos.',
+        body: 'Los encargados solo ven su tienda. Los preparadores solo ven los pedidos que tienen asignados, sin precios ni direcciones. La plataforma ve tiendas, productos, pedidos y movimientos de la cartera, y muestra tu tienda y tus productos a sus clientes. Las fotos de los productos son públicas: cualquiera con el enlace de una foto puede verla. Tus mensajes a soporte se guardan y se envían por correo al equipo de soporte con tu nombre, correo y tienda; nadie más en tu tienda puede leerlos.',
       },
       device: {
         heading: 'En este dispositivo',
-        body: 'La app guarda tu sesión en el almacenamiento seguro del dispositivo, una copia de tus últimas listas para leerlas sin conexión y tus preferencias. Al cerrar sesión se borran la sesión y las listas, y queda un identificador que indica que ya usaste este dispositivo. La cámara, las fotos y los archivos solo se usan cuando eliges añadir algo, y nada sale por el menú de compartir si tú no lo compartes. La app no lee tu ubicación ni tus contactos.',
+        body: 'La app guarda tu sesión en el almacenamiento seguro del dispositivo, tus preferencias y, para leerlas sin conexión, una copia de tus últimas listas con los datos de clientes y del equipo que muestran. Al cerrar sesión se borran la sesión y las listas, y queda un identificador que indica que ya usaste este dispositivo. La cámara, las fotos y los archivos solo se usan cuando eliges añadir algo, y nada sale por el menú de compartir si tú no lo compartes. La app no lee tu ubicación ni tus contactos.',
       },
       retention: {
         heading: 'Cuánto tiempo los guardamos',
-        body: 'Los pedidos y los movimientos de la cartera son registros comerciales de la tienda y no se borran automáticamente. Cuando un encargado quita a alguien del equipo, esa persona ya no puede entrar, y los pedidos anteriores conservan su nombre.',
+        body: 'Los pedidos, con los datos de sus clientes, los movimientos de la cartera y los mensajes a soporte son registros comerciales de la tienda y no se borran automáticamente. Cuando un encargado quita a alguien del equipo, esa persona ya no puede entrar y se borran su teléfono y su correo. Su nombre se conserva, y sigue en los pedidos anteriores.',
       },
       rights: {
         heading: 'Tus opciones',
