@@ -18,6 +18,9 @@ FROM dequeued;
 SELECT coalesce(min(sequence_number), 1)::bigint AS first_number, coalesce(max(sequence_number), 0)::bigint AS last_number
 FROM order_feed;
 
+-- name: HasOrderFeedEntry :one
+SELECT EXISTS (SELECT FROM order_feed WHERE sequence_number = $1 AND published_at = $2);
+
 -- name: ListOrderFeed :many
 SELECT * FROM order_feed WHERE sequence_number > @after_number ORDER BY sequence_number LIMIT @row_limit;
 

@@ -27,6 +27,12 @@ const (
 	publishBatchSize = 1000
 )
 
+// feedCursor identifies the last entry that was read. A restored database reuses sequence numbers, with a later PublishedAt.
+type feedCursor struct {
+	SequenceNumber int64
+	PublishedAt    time.Time
+}
+
 // Service numbers, lists and expires order changes.
 type Service struct {
 	service.Dependencies
@@ -54,16 +60,17 @@ func readPage(ctx context.Context, queries *db.Queries, params api.ListOrderFeed
 	if err != nil {
 		return api.OrderFeedPage{}, fmt.Errorf("read bounds of order feed: %w", err)
 	}
-	afterNumber, err := paging.DecodeCursor(params.Cursor, bounds.FirstNumber-1)
+	cursor, err := paging.DecodeCursor(params.Cursor, feedCursor{SequenceNumber: bounds.FirstNumber - 1})
 	if err != nil {
 		return api.OrderFeedPage{}, err
 	}
-	if afterNumber < bounds.FirstNumber-1 || afterNumber > bounds.LastNumber {
-		return api.OrderFeedPage{}, apperror.NewConflict("cursor_expired",
-			"cursor is outside the retained changes; read the open orders again and restart without a cursor")
+	if cursor.SequenceNumber != bounds.FirstNumber-1 {
+		if err := checkCursorEntry(ctx, queries, cursor); err != nil {
+			return api.OrderFeedPage{}, err
+		}
 	}
 	rows, err := queries.ListOrderFeed(ctx, db.ListOrderFeedParams{
-		AfterNumber: afterNumber, RowLimit: paging.GetLimit(params.Limit, paging.DefaultLimit),
+		AfterNumber: cursor.SequenceNumber, RowLimit: paging.GetLimit(params.Limit, paging.DefaultLimit),
 	})
 	if err != nil {
 		return api.OrderFeedPage{}, fmt.Errorf("list order feed: %w", err)
@@ -72,10 +79,23 @@ func readPage(ctx context.Context, queries *db.Queries, params api.ListOrderFeed
 	entries := make([]api.OrderFeedEntry, len(rows))
 	for index, row := range rows {
 		entries[index] = presentEntry(row)
+		cursor = feedCursor{SequenceNumber: row.SequenceNumber, PublishedAt: row.PublishedAt}
 	}
-	lastNumber := afterNumber + int64(len(rows))
-	nextCursor, err := paging.EncodeCursor(lastNumber)
-	return api.OrderFeedPage{Items: entries, NextCursor: nextCursor, HasMore: lastNumber < bounds.LastNumber}, err
+	nextCursor, err := paging.EncodeCursor(cursor)
+	return api.OrderFeedPage{Items: entries, NextCursor: nextCursor, HasMore: cursor.SequenceNumber < bounds.LastNumber}, err
+}
+
+// checkCursorEntry refuses a cursor whose entry has expired, or was lost when the database was restored.
+func checkCursorEntry(ctx context.Context, queries *db.Queries, cursor feedCursor) error {
+	hasEntry, err := queries.HasOrderFeedEntry(ctx, db.HasOrderFeedEntryParams(cursor))
+	if err != nil {
+		return fmt.Errorf("find order feed entry %d: %w", cursor.SequenceNumber, err)
+	}
+	if !hasEntry {
+		return apperror.NewConflict("cursor_expired",
+			"cursor is outside the retained changes; read the open orders again and restart without a cursor")
+	}
+	return nil
 }
 
 // maintainFeed drains the queue, so that it stays short while nobody reads, and deletes expired changes.

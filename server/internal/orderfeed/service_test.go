@@ -112,6 +112,18 @@ func TestCursorAtTheEndOutlivesTheRetentionPeriod(t *testing.T) {
 	assert.Equal(t, []api.OrderStatus{api.OrderStatusPending}, getStatuses(readFeed(store, "cursor="+cursor)))
 }
 
+func TestCursorOfAChangeLostInARestoreIsRefusedOnceItsNumberIsReused(t *testing.T) {
+	server, store := startStore(t)
+	store.AdvanceOrder(store.PlaceOrder(api.FulfilmentPickup), api.OrderStatusAccepted)
+	cursor := readFeed(store, "").NextCursor
+	server.Exec("DELETE FROM order_feed WHERE sequence_number = 2")
+	server.Clock.Advance(time.Minute)
+
+	store.PlaceOrder(api.FulfilmentPickup)
+
+	store.AsMarketplace.Get(feedPath+"?cursor="+cursor).RequireError(http.StatusConflict, "cursor_expired")
+}
+
 func TestRetailerCannotReadTheFeed(t *testing.T) {
 	_, store := startStore(t)
 
