@@ -11,6 +11,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 	"github.com/jonboulle/clockwork"
+	"github.com/redis/go-redis/v9"
 	"github.com/spf13/cobra"
 
 	"pickbay/server/internal/app"
@@ -42,5 +43,15 @@ func openApp(ctx context.Context) (*app.App, error) {
 		return nil, err
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
+	redis.SetLogger(redisLogger{logger})
 	return app.New(ctx, settings, clockwork.NewRealClock(), logger)
+}
+
+// redisLogger replaces go-redis's process-wide logger, which would write plain text into the JSON log.
+type redisLogger struct {
+	logger *slog.Logger
+}
+
+func (l redisLogger) Printf(ctx context.Context, format string, values ...any) {
+	l.logger.WarnContext(ctx, fmt.Sprintf(format, values...))
 }
