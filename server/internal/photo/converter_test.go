@@ -60,6 +60,12 @@ func convertAndDecode(t *testing.T, content []byte) image.Image {
 	return decoded
 }
 
+func TestPixelLimitIsNamed(t *testing.T) {
+	_, err := convertContent(t.Context(), encodePNGHeader(t, 10_000, 5_001))
+
+	assert.ErrorContains(t, err, "50 megapixels")
+}
+
 func TestLargeImageIsResizedInProportion(t *testing.T) {
 	assert.Equal(t, image.Pt(1200, 300), convertAndDecode(t, encodeImage(t, 1600, 400, color.Black, imaging.JPEG)).Bounds().Size())
 }

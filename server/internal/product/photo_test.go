@@ -63,6 +63,14 @@ func TestSizeSelectsTheRendition(t *testing.T) {
 	}
 }
 
+func TestUploadOver15MebibytesIsRefused(t *testing.T) {
+	store := startStore(t)
+
+	response := store.uploadPhoto(t, store.Products[0].ID, make([]byte, 15<<20+1))
+
+	assert.Contains(t, response.RequireError(http.StatusRequestEntityTooLarge, "photo_too_large").Message, "15 MiB")
+}
+
 func TestRefusedUploadKeepsTheCurrentPhoto(t *testing.T) {
 	store := startStore(t)
 	productID := store.Products[0].ID
