@@ -98,5 +98,3 @@ export const alerts = {
     },
   },
 };
-
-export const alertsErrors = {};

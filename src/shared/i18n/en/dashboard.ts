@@ -55,5 +55,3 @@ export const dashboard = {
   newOrders: 'New orders',
   seeAll: 'See all',
 };
-
-export const dashboardErrors = {};

@@ -99,5 +99,3 @@ export const alerts = {
     },
   },
 };
-
-export const alertsErrors = {};

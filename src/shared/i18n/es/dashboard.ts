@@ -61,5 +61,3 @@ export const dashboard = {
   newOrders: 'Pedidos nuevos',
   seeAll: 'Ver todos',
 };
-
-export const dashboardErrors = {};

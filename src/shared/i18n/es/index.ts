@@ -1,8 +1,8 @@
 import { accounts, accountsErrors } from './accounts';
-import { alerts, alertsErrors } from './alerts';
+import { alerts } from './alerts';
 import { catalog, catalogErrors } from './catalog';
 import { common, commonErrors } from './common';
-import { dashboard, dashboardErrors } from './dashboard';
+import { dashboard } from './dashboard';
 import { help, helpErrors } from './help';
 import { inventory, inventoryErrors } from './inventory';
 import { legal } from './legal';
@@ -31,10 +31,8 @@ export const es = {
   // Keyed by the API's error codes, of requests and of fields alike.
   errors: {
     ...accountsErrors,
-    ...alertsErrors,
     ...catalogErrors,
     ...commonErrors,
-    ...dashboardErrors,
     ...helpErrors,
     ...inventoryErrors,
     ...ordersErrors,
