@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { getAlertServices } from '../../../../dev/stand-ins/getAlertServices';
 import { FakeApiServer } from '../../../../dev/stand-ins/server/FakeApiServer';
@@ -66,6 +66,18 @@ test('the alert stops at the deadline, without word from the server', async () =
   await advanceTime(9000);
 
   expect(alertPlayer.isLooping).toBe(false);
+});
+
+test('the Dashboard shows a banner for the most urgent order when newer ones fill its list', async () => {
+  server.data.ordersByTab.pending = ['1', '2', '3', '4', '5', '6'].map(number =>
+    createOrder({ number }),
+  );
+
+  await launchApp();
+
+  expect(
+    within(screen.getByTestId('pending-order-banner')).getByText('#1 · Amira'),
+  ).toBeOnTheScreen();
 });
 
 test('an automatically accepted order sounds once and is announced', async () => {

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { DASHBOARD_ORDER_COUNT } from '../../../config';
 import { useLayout } from '../../../design-system';
 import {
   useBackgroundService,
@@ -29,18 +30,21 @@ const { useInfiniteQuerySubscription: useOrderListSubscription } =
 function isShownOnRoute(
   order: Order,
   route: CurrentRoute,
-  isTablet: boolean,
+  {
+    isTablet,
+    dashboardOrders,
+  }: { isTablet: boolean; dashboardOrders: Order[] },
 ): boolean {
   const { tab = 'pending', orderId } = route.params ?? {};
   const isListShown = isTablet || !orderId;
   return (
-    route.name === 'Dashboard' ||
+    (route.name === 'Dashboard' && dashboardOrders.includes(order)) ||
     (route.name === 'Orders' && tab === 'pending' && isListShown) ||
     (route.name !== 'OrderPicking' && orderId === order.id)
   );
 }
 
-/** Wraps a retailer's navigator in the ringing, banners and notifications that work on every screen. */
+/** Wraps a retailer's navigator in the alert sound, banners and notifications that work on every screen. */
 export function RetailerAlerts({ children }: PropsWithChildren) {
   const pendingOrders = usePendingOrderAlert();
   useNewOrderAnnouncement(pendingOrders);
@@ -51,8 +55,10 @@ export function RetailerAlerts({ children }: PropsWithChildren) {
   // A paused store can resume by itself, so only a closed one lets the screen lock.
   useKeepAwake(storeStatus !== 'closed' || pendingOrders.length > 0);
 
+  const dashboardOrders = pendingOrders.slice(-DASHBOARD_ORDER_COUNT);
   const bannerOrders = pendingOrders.filter(
-    order => route && !isShownOnRoute(order, route, isTablet),
+    order =>
+      route && !isShownOnRoute(order, route, { isTablet, dashboardOrders }),
   );
   const [order] = bannerOrders;
   return (

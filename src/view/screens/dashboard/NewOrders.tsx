@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { DASHBOARD_ORDER_COUNT } from '../../../config';
 import { Button, Entrance, SectionHeader } from '../../../design-system';
 import { useOpenOrder } from '../../../hooks/useOpenOrder';
 import { usePendingOrders } from '../../../hooks/usePendingOrders';
 import { NoOrders } from '../../elements/OrderList';
 import { OrderListItem } from '../../elements/OrderListItem';
 import { QueryContent } from '../../elements/QueryContent';
-
-const SHOWN_ORDER_COUNT = 5;
 
 export function NewOrders() {
   const { t } = useTranslation();
@@ -37,7 +36,7 @@ export function NewOrders() {
               }
             />
             {orders
-              .slice(-SHOWN_ORDER_COUNT)
+              .slice(-DASHBOARD_ORDER_COUNT)
               .reverse()
               .map(order => (
                 <Entrance key={order.id}>
