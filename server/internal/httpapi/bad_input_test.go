@@ -132,3 +132,12 @@ func TestUnusualParameterIsNoServerError(t *testing.T) {
 		assert.Less(t, response.Status, http.StatusInternalServerError, description)
 	})
 }
+
+func TestNameOfUnicodeSpacesIsBlank(t *testing.T) {
+	t.Parallel()
+	store := createSampleStore(apitest.StartServer(t))
+	order := store.NewOrder("pickup")
+	order.CustomerFirstName = "\u00a0\u3000"
+
+	store.AsMarketplace.Post(store.GetMarketplacePath("/orders"), order).RequireFieldError("customerFirstName", "required")
+}

@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"encoding/json"
 	"net/url"
+	"regexp"
 	"strconv"
 	"strings"
 	"time"
@@ -25,6 +26,11 @@ func init() {
 			return err
 		}))
 	}
+}
+
+// compilePattern gives \S its meaning in OpenAPI, where Unicode spaces are spaces too; Go's \S knows only ASCII.
+func compilePattern(pattern string) (openapi3.RegexMatcher, error) {
+	return regexp.Compile(strings.ReplaceAll(pattern, `\S`, `[^\s\v\x{85}\p{Z}]`))
 }
 
 // findUnstorableText names each query parameter and JSON string that PostgreSQL's text type would refuse.

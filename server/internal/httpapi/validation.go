@@ -19,6 +19,7 @@ const (
 )
 
 var validationOptions = &openapi3filter.Options{
+	RegexCompiler:       compilePattern,
 	MultiError:          true,
 	SkipSettingDefaults: true,
 	KeepValidatedValue:  true,
