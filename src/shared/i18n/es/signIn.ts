@@ -11,7 +11,7 @@ export const signIn = {
   hidePassword: 'Ocultar contraseña',
   forgotPassword: '¿Olvidaste tu contraseña?',
   submit: 'Iniciar sesión',
-  partnersOnly: 'Para tiendas asociadas',
+  partnersOnly: 'Solo asociados',
   terms: 'Términos',
   privacy: 'Privacidad',
   rateLimited:

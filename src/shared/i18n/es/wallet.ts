@@ -56,10 +56,10 @@ export const wallet = {
       payout: 'Pago',
     },
     filters: {
-      all: 'Todos',
-      earning: 'Ingresos',
-      fee: 'Comisiones',
-      refund: 'Reembolsos',
+      all: 'Todo',
+      earning: 'Ventas',
+      fee: 'Comisión',
+      refund: 'Reembolso',
       payout: 'Pagos',
     },
     emptyTitle: {

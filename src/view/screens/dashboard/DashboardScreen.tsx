@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../hooks/useAccount';
 import { useGetDashboardQuery } from '../../../shared/redux/dashboardApi';
 import { useAppDispatch } from '../../../shared/redux/hooks';
@@ -13,6 +14,7 @@ import { DashboardContent } from './DashboardContent';
 
 export function DashboardScreen() {
   const dispatch = useAppDispatch();
+  useTranslation(); // formatStatusDuration reads the language, so a change must re-render this screen.
   const { storeName } = useAccount();
   const query = useGetDashboardQuery();
   const store = query.data?.store;
