@@ -13,6 +13,8 @@ interface Layout {
   isTablet: boolean;
   /** True on a narrow phone or pane, or with enlarged text, where rows should stack. */
   isCompact: boolean;
+  /** True with very large text, where a name needs the whole width of its row. */
+  hasLargeText: boolean;
   pane?: Pane;
 }
 
@@ -32,10 +34,12 @@ function getWindowGutter(width: number): number {
 export function useLayout(): Layout {
   const { width, fontScale } = useWindowDimensions();
   const pane = useContext(PaneContext);
+  const scaledWidth = (pane?.width ?? width) / fontScale;
   return {
     gutter: pane ? PANE_GUTTER : getWindowGutter(width),
     isTablet: width >= BREAKPOINT.tablet,
-    isCompact: (pane?.width ?? width) / fontScale < 350,
+    isCompact: scaledWidth < 350,
+    hasLargeText: scaledWidth < 260,
     pane,
   };
 }

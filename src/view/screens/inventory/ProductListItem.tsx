@@ -45,6 +45,7 @@ export const ProductListItem = memo(function ProductRow({
   onToggleSelection,
 }: ProductListItemProps) {
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const isSelecting = isSelected !== undefined;
   return (
     <View
@@ -57,13 +58,17 @@ export const ProductListItem = memo(function ProductRow({
       ]}
     >
       {!isFirst && <Divider />}
-      <Row gap="sm">
+      <Row
+        gap="sm"
+        wrap={hasLargeText}
+        style={hasLargeText && styles.wrappedRow}
+      >
         <Touchable
           role={isSelecting ? 'checkbox' : 'button'}
           aria-checked={isSelected}
           onPress={() => (isSelecting ? onToggleSelection : onOpen)(product.id)}
           onLongPress={() => onToggleSelection(product.id)}
-          style={styles.summary}
+          style={[styles.summary, hasLargeText && styles.fullWidth]}
         >
           <ProductSummary product={product} />
           {isSelecting && <CheckMark isChecked={isSelected} />}
@@ -160,6 +165,12 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
+  wrappedRow: {
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingBottom: SPACING.sm,
+  },
+  fullWidth: { minWidth: '100%' },
   summary: {
     flex: 1,
     flexDirection: 'row',

@@ -10,6 +10,7 @@ import {
   Row,
   SPACING,
   Text,
+  useLayout,
   useTheme,
 } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -75,6 +76,7 @@ function OrderItemRow({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const { formatMoney } = useFormatters();
   const details = [
     item.foundQty !== undefined &&
@@ -85,6 +87,11 @@ function OrderItemRow({
     item.productSwitchedOff && t('orders.item.switchedOff'),
   ].filter(Boolean);
   const isMissing = getFoundQty(item) === 0;
+  const amount = item.unavailable ? (
+    <Badge tone="danger" label={t('orders.item.unavailable')} />
+  ) : (
+    <Text variant="label">{formatMoney(item.lineTotalMinor ?? 0)}</Text>
+  );
   return (
     <Row gap="md" style={styles.row}>
       <View
@@ -117,12 +124,9 @@ function OrderItemRow({
             })}
           </Text>
         )}
+        {hasLargeText && <Row>{amount}</Row>}
       </Column>
-      {item.unavailable ? (
-        <Badge tone="danger" label={t('orders.item.unavailable')} />
-      ) : (
-        <Text variant="label">{formatMoney(item.lineTotalMinor ?? 0)}</Text>
-      )}
+      {!hasLargeText && amount}
       {onOpenOptions && (
         <View style={styles.options}>
           <IconButton

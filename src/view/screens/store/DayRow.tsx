@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Column,
   ErrorText,
@@ -31,6 +31,8 @@ interface DayRowProps {
   onChange: (ranges: TimeRange[]) => void;
 }
 
+const WEEKDAY_WIDTH = 40;
+
 export function DayRow({
   ref,
   day: { weekday, ranges },
@@ -41,6 +43,7 @@ export function DayRow({
 }: DayRowProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const day = formatWeekday(weekday, 'long');
   const rangeTexts = formatRanges(ranges);
   const chipStyle = {
@@ -57,9 +60,12 @@ export function DayRow({
 
   return (
     <View ref={ref} style={styles.row}>
-      <Text variant="label" aria-hidden style={styles.weekday}>
-        {formatWeekday(weekday, 'short')}
-      </Text>
+      <View
+        aria-hidden
+        style={[styles.weekday, { minWidth: WEEKDAY_WIDTH * fontScale }]}
+      >
+        <Text variant="label">{formatWeekday(weekday, 'short')}</Text>
+      </View>
       <Column fill gap="xs">
         <Touchable
           aria-label={`${day}: ${rangeTexts.join(', ')}`}
@@ -106,7 +112,11 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     marginRight: -SPACING.md,
   },
-  weekday: { minWidth: 40, paddingTop: 13, paddingRight: SPACING.xs },
+  weekday: {
+    minHeight: SIZE.touchTarget,
+    justifyContent: 'center',
+    paddingRight: SPACING.xs,
+  },
   chip: {
     justifyContent: 'center',
     minHeight: SIZE.touchTarget,
