@@ -24,7 +24,8 @@ import type { Selection } from './useSelection';
 
 // Holding the first visible product in place would scroll new search results away from their best match.
 const SCROLL_ANCHORING = { disabled: true };
-const DRAW_DISTANCE = 120;
+// Each mounted row renders again on a keystroke, so rows outside the viewport are drawn only after the results are scrolled.
+const SCROLLED_DRAW_DISTANCE = 120;
 // FlashList lays out every item it is given, so a keystroke gives it only the first results, and scrolling doubles them.
 const INITIAL_ROW_LIMIT = 200;
 
@@ -61,6 +62,7 @@ export function ProductList({
     grownLimit?.filterKey === filterKey
       ? grownLimit.rowLimit
       : INITIAL_ROW_LIMIT;
+  const [scrolledFilterKey, setScrolledFilterKey] = useState<string>();
   const rows = useMemo(() => products.slice(0, rowLimit), [products, rowLimit]);
   const lastIndex = products.length - 1;
   const openProduct = useCallback(
@@ -97,7 +99,12 @@ export function ProductList({
       onEndReachedThreshold={4}
       renderItem={renderProduct}
       keyExtractor={product => product.id}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={
+        scrolledFilterKey === filterKey ? SCROLLED_DRAW_DISTANCE : 0
+      }
+      onScroll={event =>
+        event.nativeEvent.contentOffset.y > 0 && setScrolledFilterKey(filterKey)
+      }
       contentContainerStyle={[useContentPadding(), header && styles.withHeader]}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       renderScrollComponent={ListScrollView}
