@@ -1,4 +1,5 @@
 import {
+  CardStyleInterpolators,
   createStackNavigator,
   type StackNavigationOptions,
 } from '@react-navigation/stack';
@@ -11,7 +12,10 @@ export function useStackOptions(): StackNavigationOptions {
   return {
     headerShown: false,
     cardStyle: { flex: 1 },
-    // Left undefined, each platform uses its own transition.
-    animation: useReducedMotion() ? 'none' : undefined,
+    // `animation: 'none'` would give the covered screen `display: 'none'`, where a FlashList
+    // measures every row as 0 points high and mounts them all.
+    cardStyleInterpolator: useReducedMotion()
+      ? CardStyleInterpolators.forFadeFromCenter
+      : undefined,
   };
 }

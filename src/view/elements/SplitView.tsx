@@ -29,7 +29,7 @@ function splitWidth(width: number): Record<Pane['kind'], Pane> {
 
 /**
  * Shows two Screens side by side on a tablet. A narrower window shows `detail` in place of `list`.
- * Neither remounts when the width changes, so a rotation keeps scan counts, typed text and open sheets.
+ * `detail` stays mounted when the width changes, so a rotation keeps scan counts, typed text and open sheets.
  */
 export function SplitView({ list, detail, placeholder }: SplitViewProps) {
   const { isTablet } = useLayout();
@@ -41,14 +41,15 @@ export function SplitView({ list, detail, placeholder }: SplitViewProps) {
     () => (isTablet ? splitWidth(contentWidth) : undefined),
     [isTablet, contentWidth],
   );
-  const narrowListStyle = detail ? styles.hidden : styles.fill;
 
   return (
     <View style={[styles.row, panes && { paddingLeft, paddingRight }]}>
       {panes && <PageBackground />}
-      <View style={panes ? { width: panes.list.width } : narrowListStyle}>
-        <PaneContext value={panes?.list}>{list}</PaneContext>
-      </View>
+      {(!!panes || !detail) && (
+        <View style={panes ? { width: panes.list.width } : styles.fill}>
+          <PaneContext value={panes?.list}>{list}</PaneContext>
+        </View>
+      )}
       {(!!panes || !!detail) && (
         <View testID="detail-pane" style={styles.fill}>
           <PaneContext value={panes?.detail}>
@@ -63,5 +64,4 @@ export function SplitView({ list, detail, placeholder }: SplitViewProps) {
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1, minWidth: 0 },
-  hidden: { display: 'none' },
 });
