@@ -7,13 +7,17 @@ import { ImportRowsScreen } from '../view/screens/product-import/ImportRowsScree
 import { ProductImportScreen } from '../view/screens/product-import/ProductImportScreen';
 import { ProductFormScreen } from '../view/screens/product-form/ProductFormScreen';
 import { PickerOrderScreen } from '../view/screens/picker/PickerOrderScreen';
+import { renderScreenLayout } from './renderScreenLayout';
 import { RetailerTabs } from './RetailerTabs';
 import { ACCOUNT_SCREENS, PUBLIC_SCREENS } from './sharedScreens';
 import { Stack, useStackOptions } from './stack';
 
 export function RetailerNavigator() {
   return (
-    <Stack.Navigator screenOptions={useStackOptions()}>
+    <Stack.Navigator
+      screenOptions={useStackOptions()}
+      screenLayout={renderScreenLayout}
+    >
       <Stack.Screen name="Tabs" component={RetailerTabs} />
       <Stack.Screen
         name="Order"

@@ -16,6 +16,7 @@ import { StoreScreen } from '../view/screens/store/StoreScreen';
 import { TeamScreen } from '../view/screens/team/TeamScreen';
 import { WalletScreen } from '../view/screens/wallet/WalletScreen';
 import { FloatingTabBar } from './FloatingTabBar';
+import { renderScreenLayout } from './renderScreenLayout';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -30,6 +31,7 @@ export function RetailerTabs() {
       <StoreClockRefresher />
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
         tabBar={renderTabBar}
         screenListeners={({ navigation, route }) => ({
           tabPress: event => {

@@ -22,10 +22,11 @@ import {
   PickerAlerts,
   RetailerAlerts,
 } from '../view/elements/alerts/AccountAlerts';
-import { LINKING } from './linking';
+import { ErrorBoundary } from '../view/elements/ErrorBoundary';
 import { PickerNavigator } from './PickerNavigator';
 import { RetailerNavigator } from './RetailerNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
+import { useLinking } from './useLinking';
 
 const NAVIGATORS = {
   signedOut: SignedOutNavigator,
@@ -45,6 +46,8 @@ export function RootNavigator() {
   const isSessionRestored = useAppSelector(selectIsSessionRestored);
   const account = useAppSelector(selectAccount);
   const accountId = account?.id;
+  const role = account?.role ?? 'signedOut';
+  const linking = useLinking(role);
   const navigationTheme = useMemo(() => {
     const base = isDark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page } };
@@ -61,25 +64,26 @@ export function RootNavigator() {
   if (!isSessionRestored) {
     return <PageBackground />;
   }
-  const role = account?.role ?? 'signedOut';
   const Navigator = NAVIGATORS[role];
   const Alerts = ALERTS[role];
   // The key discards every screen, sheet and toast of the previous account.
   return (
     <AccountContext key={accountId} value={account}>
-      <NavigationContainer
-        linking={LINKING[role]}
-        theme={navigationTheme}
-        documentTitle={DOCUMENT_TITLE}
-      >
-        <ToastProvider>
-          <SheetProvider>
-            <Alerts>
-              <Navigator />
-            </Alerts>
-          </SheetProvider>
-        </ToastProvider>
-      </NavigationContainer>
+      <ErrorBoundary>
+        <NavigationContainer
+          linking={linking}
+          theme={navigationTheme}
+          documentTitle={DOCUMENT_TITLE}
+        >
+          <ToastProvider>
+            <SheetProvider>
+              <Alerts>
+                <Navigator />
+              </Alerts>
+            </SheetProvider>
+          </ToastProvider>
+        </NavigationContainer>
+      </ErrorBoundary>
     </AccountContext>
   );
 }

@@ -55,6 +55,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textTertiary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          autoComplete="off"
           maxFontSizeMultiplier={2}
           onFocus={event => {
             setIsFocused(true);

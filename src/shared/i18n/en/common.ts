@@ -11,6 +11,9 @@ export const common = {
   help: 'Help',
   signOut: 'Sign out',
   loadFailed: 'We couldn’t load this',
+  renderFailed: 'Something went wrong',
+  renderFailedMessage:
+    'We couldn’t show this screen. Everything that you saved is safe.',
   offline: 'Offline, showing last update',
   live: 'Live',
   reconnecting: 'Reconnecting',

@@ -11,6 +11,9 @@ export const common = {
   help: 'Ayuda',
   signOut: 'Cerrar sesión',
   loadFailed: 'No pudimos cargar esto',
+  renderFailed: 'Algo salió mal',
+  renderFailedMessage:
+    'No pudimos mostrar esta pantalla. Todo lo que guardaste está a salvo.',
   offline: 'Sin conexión, últimos datos',
   live: 'En vivo',
   reconnecting: 'Conectando',

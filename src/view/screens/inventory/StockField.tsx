@@ -69,6 +69,7 @@ export function StockField({ product, isDisabled, onSave }: StockFieldProps) {
       }
       onBlur={() => !isSaving && saveDraft()}
       inputMode="numeric"
+      autoComplete="off"
       enterKeyHint="done"
       selectTextOnFocus
       keyboardAppearance={isDark ? 'dark' : 'light'}

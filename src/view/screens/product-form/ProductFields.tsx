@@ -129,6 +129,7 @@ export function ProductFields({ form }: ProductFieldsProps) {
         name="aisle"
         label={t('inventory.form.aisle')}
         hint={t('inventory.form.aisleHint')}
+        autoCorrect={false}
         enterKeyHint="done"
       />
     </>

@@ -30,7 +30,7 @@ export function StockChoices({ control, counts }: StockChoicesProps) {
               count: counts.addedWithoutStock,
             })}
             inputMode="numeric"
-            returnKeyType="done"
+            enterKeyHint="done"
             rules={{
               validate: text =>
                 parseStockCount(String(text)) !== null ||
