@@ -3402,6 +3402,10 @@ components:
           type: integer
           format: int64
           description: The next request's afterRevision.
+        serverTime:
+          type: string
+          format: date-time
+          description: For a device whose stream does not open.
     NewSupportTicket:
       type: object
       required:

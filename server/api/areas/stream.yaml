@@ -63,3 +63,4 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/PushMessage' } }
         revision: { type: integer, format: int64, description: The next request's afterRevision. }
+        serverTime: { type: string, format: date-time, description: For a device whose stream does not open. }

@@ -13,6 +13,7 @@ export class PushInbox {
   constructor(
     private readonly client: Pick<ApiClient, 'sendRequest'>,
     private readonly onMessage: (message: PushMessage) => void,
+    private readonly onServerTime: (serverTime: string) => void,
   ) {}
 
   receiveMessage(message: PushMessage): void {
@@ -30,10 +31,14 @@ export class PushInbox {
   /** Receives the messages since the previous call, and resolves to whether the store has changed since then. */
   async fetchBacklog(): Promise<boolean> {
     const afterRevision = this.revision;
-    const { items, revision } = await this.client.sendRequest<PushBacklog>({
-      url: '/me/push-messages',
-      params: { afterRevision },
-    });
+    const { items, revision, serverTime } =
+      await this.client.sendRequest<PushBacklog>({
+        url: '/me/push-messages',
+        params: { afterRevision },
+      });
+    if (serverTime) {
+      this.onServerTime(serverTime);
+    }
     this.revision = Math.max(revision, this.revision ?? 0);
     items.forEach(message => this.receiveMessage(message));
     return revision !== afterRevision;

@@ -112,6 +112,20 @@ test('polling refetches the lists only when the revision has changed', async () 
   expect(server.listRequests('GET /orders')).toHaveLength(requestCount + 1);
 });
 
+test('polling learns the server time while the stream is down', async () => {
+  const { server, store, getStream } = await startApp();
+  server.setHandler('GET /me/push-messages', () => ({
+    items: [],
+    revision: 0,
+    serverTime: new Date(Date.now() - 600_000).toISOString(),
+  }));
+
+  getStream().onClose(0);
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(store.getState().connection.clockOffsetMs).toBeCloseTo(-600_000, -3);
+});
+
 test('a list whose refetch failed is retried at the next ping', async () => {
   const { server, placeOrder, sendEvent, listPendingIds } = await startApp();
   placeOrder('delayed');

@@ -54,8 +54,10 @@ function retryFailedOrderLists(): AppThunk {
 /** Keeps the cache current and passes push messages on. Returns a function that stops it. */
 export function startLiveUpdates(): AppThunk<() => void> {
   return (dispatch, getState, { client, services }) => {
-    const inbox = new PushInbox(client, message =>
-      services.push.deliverMessage(message),
+    const inbox = new PushInbox(
+      client,
+      message => services.push.deliverMessage(message),
+      measureClockOffset,
     );
     const connection = new StreamConnection(services.network, client.sessions, {
       onOpen() {
@@ -86,8 +88,12 @@ export function startLiveUpdates(): AppThunk<() => void> {
       });
     }
 
-    function handlePing(serverTime: string): void {
+    function measureClockOffset(serverTime: string): void {
       dispatch(clockOffsetMeasured(Date.parse(serverTime) - Date.now()));
+    }
+
+    function handlePing(serverTime: string): void {
+      measureClockOffset(serverTime);
       if (selectIsOffline(getState())) {
         dispatch(reachabilityChanged(true));
         refetchAll();
