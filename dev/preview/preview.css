@@ -19,3 +19,8 @@ body,
 #root {
   display: flex;
 }
+/* An inactive screen keeps its layout on a phone. Under `display: none`, its list would measure every row as 0 high. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
