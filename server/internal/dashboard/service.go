@@ -40,7 +40,9 @@ func (s *Service) GetDashboard(ctx context.Context, caller database.Caller) (api
 		return api.Dashboard{}, err
 	}
 	dayStart, dayEnd := storetime.GetDayBounds(now, location)
-	figures, err := queries.GetDashboardFigures(ctx, db.GetDashboardFiguresParams{StoreID: caller.StoreID, DayStart: dayStart})
+	figures, err := queries.GetDashboardFigures(ctx, db.GetDashboardFiguresParams{
+		StoreID: caller.StoreID, DayStart: dayStart, Today: storetime.GetDate(now, location),
+	})
 	if err != nil {
 		return api.Dashboard{}, fmt.Errorf("read dashboard figures: %w", err)
 	}

@@ -14,6 +14,9 @@ import (
 // PingInterval is the time between two pings on a stream.
 const PingInterval = 5 * time.Second
 
+// pingSpread bounds the time over which one round of pings is paced. Thousands at once would delay order events.
+const pingSpread = 2 * time.Second
+
 // NewPing returns the event that tells a client the store's revision and the server's time.
 func NewPing(revision int64, now time.Time) *api.StreamEvent {
 	return &api.StreamEvent{Type: api.StreamEventTypePing, Revision: revision, ServerTime: new(now.UTC())}
@@ -46,8 +49,10 @@ func (h *Hub) SendPings(ctx context.Context, queries *db.Queries, now time.Time)
 			h.Unsubscribe(subscription)
 		}
 	}
+	startTime := time.Now()
 	for storeID, revision := range revisionByStore {
-		h.pingStore(storeID, revision, now)
+		h.pingStore(storeID, revision, now.Add(time.Since(startTime).Truncate(100*time.Millisecond)))
+		time.Sleep(min(time.Millisecond, pingSpread/time.Duration(len(revisionByStore))))
 	}
 	return nil
 }
