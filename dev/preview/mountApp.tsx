@@ -10,6 +10,7 @@ import { exposeAlertServices } from './exposeAlertServices';
 export function mountApp(container: HTMLElement): void {
   enableScreens(); // Hides inactive screens, as the phone does.
   document.fonts.forEach(font => font.load()); // A phone has its fonts offline too.
+  container.style.userSelect = 'none'; // A press on a phone places no caret in text.
   const services = createFakeServices(
     createXhrNetwork(`${location.origin}/api`),
     localStorage,

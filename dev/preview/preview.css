@@ -19,8 +19,11 @@ body,
 #root {
   display: flex;
 }
-/* An inactive screen keeps its layout on a phone. Under `display: none`, its list would measure every row as 0 high. */
-[aria-hidden='true'][style*='display: none'] {
+/* A phone detaches an inactive screen and keeps its layout. Under `display: none`, a list would measure every row as 0 high and mount them all. */
+[style*='display: none']:has(> [aria-hidden='true']),
+[aria-hidden='true'][style*='visibility: hidden'] {
   display: flex !important;
-  visibility: hidden;
+  visibility: inherit !important;
+  content-visibility: hidden;
+  z-index: -1;
 }
