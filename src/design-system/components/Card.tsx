@@ -1,19 +1,12 @@
 import { Children, Fragment, isValidElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { useTheme } from '../theme';
+import { createThemedStyles } from '../styleSheets';
 import { RADIUS, SPACING } from '../tokens';
 import { Divider } from './Divider';
 
 /** The background, border and shadow of a card, for a component that is not a plain View. */
 export function useCardStyle(): ViewStyle {
-  const { colors } = useTheme();
-  return {
-    backgroundColor: colors.card,
-    borderColor: colors.border,
-    borderWidth: 1,
-    borderRadius: RADIUS.card,
-    boxShadow: colors.cardShadow,
-  };
+  return useThemedStyles().surface;
 }
 
 export function Card({ style, ...props }: ViewProps) {
@@ -38,3 +31,13 @@ const styles = StyleSheet.create({
   card: { padding: SPACING.lg },
   list: { paddingVertical: SPACING.xs },
 });
+
+const useThemedStyles = createThemedStyles(colors => ({
+  surface: {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    boxShadow: colors.cardShadow,
+  },
+}));

@@ -1,12 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../theme';
+import { View } from 'react-native';
+import { createThemedStyles } from '../styleSheets';
 
 export function Divider() {
-  return (
-    <View
-      style={[styles.divider, { backgroundColor: useTheme().colors.border }]}
-    />
-  );
+  return <View style={useStyles().divider} />;
 }
 
-const styles = StyleSheet.create({ divider: { height: 1 } });
+const useStyles = createThemedStyles(colors => ({
+  divider: { height: 1, backgroundColor: colors.border },
+}));

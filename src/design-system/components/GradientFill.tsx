@@ -1,10 +1,14 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { GradientStops } from '../tokens';
 
 /** Fills its parent, which must clip with `overflow: 'hidden'`, with a diagonal gradient. */
-export function GradientFill({ stops }: { stops: GradientStops }) {
+export const GradientFill = memo(function GradientFillView({
+  stops,
+}: {
+  stops: GradientStops;
+}) {
   const gradientId = useId();
   return (
     <View style={[StyleSheet.absoluteFill, styles.fill]} aria-hidden>
@@ -25,6 +29,6 @@ export function GradientFill({ stops }: { stops: GradientStops }) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ fill: { pointerEvents: 'none' } });

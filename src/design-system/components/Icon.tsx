@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import type { IconComponent } from '../icons/types';
 import { useTheme } from '../theme';
 import type { ColorName } from '../tokens';
@@ -10,15 +11,17 @@ interface IconProps {
 }
 
 /** A decorative icon, hidden from screen readers. */
-export function Icon({
+export const Icon = memo(function IconView({
   icon: Glyph,
   size = 20,
   color = 'textPrimary',
 }: IconProps) {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
-      <Glyph size={size} color={colors[color]} />
-    </View>
+    <Glyph aria-hidden size={size} color={colors[color]} style={styles.icon} />
   );
-}
+});
+
+const styles = StyleSheet.create({
+  icon: { position: 'relative', flexShrink: 0 },
+});

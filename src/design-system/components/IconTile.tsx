@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconComponent } from '../icons/types';
 import { useTheme } from '../theme';
@@ -10,7 +11,7 @@ interface IconTileProps {
   isRound?: boolean;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTileView({
   icon: Glyph,
   tone = 'info',
   size = SIZE.touchTarget,
@@ -30,7 +31,7 @@ export function IconTile({
       <Glyph size={Math.round(size * 0.48)} color={palette.foreground} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

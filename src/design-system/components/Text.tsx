@@ -1,14 +1,20 @@
 import {
   Text as NativeText,
+  StyleSheet,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { useTheme } from '../theme';
-import { TYPOGRAPHY, type ColorName, type TextVariant } from '../tokens';
+import { createThemedStyles, mapTokens } from '../styleSheets';
+import {
+  getSingleColors,
+  TYPOGRAPHY,
+  type ColorName,
+  type TextVariant,
+} from '../tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: 'left' | 'center' | 'right';
+  align?: keyof typeof alignStyles;
 }
 
 export function Text({
@@ -18,16 +24,29 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       style={[
-        TYPOGRAPHY[variant],
-        { color: colors[color], textAlign: align },
+        variantStyles[variant],
+        colorStyles[color],
+        align && alignStyles[align],
         style,
       ]}
       {...props}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(TYPOGRAPHY);
+
+const useColorStyles = createThemedStyles(colors =>
+  mapTokens(getSingleColors(colors), color => ({ color })),
+);
+
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

@@ -102,3 +102,11 @@ export const DARK_COLORS: ThemeColors = {
 export type ColorName = {
   [Name in keyof ThemeColors]: ThemeColors[Name] extends string ? Name : never;
 }[keyof ThemeColors];
+
+export function getSingleColors(
+  colors: ThemeColors,
+): Record<ColorName, string> {
+  return Object.fromEntries(
+    Object.entries(colors).filter(([, value]) => typeof value === 'string'),
+  ) as Record<ColorName, string>;
+}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { IconTile, RADIUS, SIZE } from '../../design-system';
 import { useServices } from '../../hooks/useServices';
@@ -9,9 +8,6 @@ interface ProductThumbnailProps {
   size?: number;
 }
 
-// A recycled list row often keeps its category, and then skips rendering the SVG.
-const MemoizedIconTile = memo(IconTile);
-
 /** The product's photo, over its category's icon, which shows until the photo loads or when there is none. */
 export function ProductThumbnail({
   product: { category, photoId },
@@ -21,7 +17,7 @@ export function ProductThumbnail({
   const { icon, tone } = getCategoryStyle(category);
   return (
     <View aria-hidden>
-      <MemoizedIconTile icon={icon} tone={tone} size={size} />
+      <IconTile icon={icon} tone={tone} size={size} />
       {photoId && (
         <Image
           key={photoId}
