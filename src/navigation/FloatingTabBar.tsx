@@ -5,7 +5,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Animated, {
@@ -41,25 +41,34 @@ const TAB_ICONS: Record<TabName, IconComponent> = {
 };
 
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const bottom = useTabBarSpace() - SIZE.tabBar;
   const pendingCount = usePendingOrders().data?.length ?? 0;
-  const [tabLayouts, setTabLayouts] = useState<Record<number, LayoutRectangle>>(
+  const [tabLayouts, setTabLayouts] = useState<Record<string, LayoutRectangle>>(
     {},
   );
+  const selectedKey = state.routes[state.index].key;
 
-  function selectTab({ key, name }: (typeof state.routes)[number]): void {
-    if (
-      !navigation.emit({
+  const selectTab = useCallback(
+    (routeKey: string, name: TabName) => {
+      const event = navigation.emit({
         type: 'tabPress',
-        target: key,
+        target: routeKey,
         canPreventDefault: true,
-      }).defaultPrevented
-    ) {
-      navigation.navigate(name);
-    }
-  }
+      });
+      if (!event.defaultPrevented) {
+        navigation.navigate(name);
+      }
+    },
+    [navigation],
+  );
+  const saveLayout = useCallback(
+    (routeKey: string, layout: LayoutRectangle) =>
+      setTabLayouts(layouts =>
+        layout.width > 0 ? { ...layouts, [routeKey]: layout } : layouts,
+      ),
+    [],
+  );
 
   return (
     <View
@@ -70,63 +79,81 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
       ]}
     >
       <View role="tablist" style={styles.tabs}>
-        {tabLayouts[state.index] && (
-          <SelectionIndicator layout={tabLayouts[state.index]} />
+        {tabLayouts[selectedKey] && (
+          <SelectionIndicator layout={tabLayouts[selectedKey]} />
         )}
-        {state.routes.map((route, index) => {
-          const name = route.name as TabName;
-          const label = t(`common.tabs.${name}`);
-          const isSelected = index === state.index;
-          const color = isSelected ? 'onPrimary' : 'textSecondary';
-          const badgeCount = name === 'Orders' ? pendingCount : 0;
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={isSelected}
-              aria-label={
-                badgeCount > 0
-                  ? t('common.tabWithPending', { label, count: badgeCount })
-                  : label
-              }
-              onPress={() => selectTab(route)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setTabLayouts(layouts =>
-                  layout.width > 0 ? { ...layouts, [index]: layout } : layouts,
-                )
-              }
-              style={styles.tab}
-            >
-              <View>
-                <Icon icon={TAB_ICONS[name]} color={color} />
-                {badgeCount > 0 && (
-                  <View
-                    style={[
-                      styles.badge,
-                      { backgroundColor: colors.dangerFill },
-                    ]}
-                  >
-                    <Text
-                      variant="tabLabel"
-                      color="onFill"
-                      allowFontScaling={false}
-                      numberOfLines={1}
-                    >
-                      {badgeCount}
-                    </Text>
-                  </View>
-                )}
-              </View>
-              <Text variant="tabLabel" color={color} allowFontScaling={false}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key, name }) => (
+          <TabButton
+            key={key}
+            routeKey={key}
+            name={name as TabName}
+            isSelected={key === selectedKey}
+            badgeCount={name === 'Orders' ? pendingCount : 0}
+            onSelect={selectTab}
+            onLayout={saveLayout}
+          />
+        ))}
       </View>
     </View>
   );
 }
+
+interface TabButtonProps {
+  routeKey: string;
+  name: TabName;
+  isSelected: boolean;
+  badgeCount: number;
+  onSelect: (routeKey: string, name: TabName) => void;
+  onLayout: (routeKey: string, layout: LayoutRectangle) => void;
+}
+
+// The tab bar renders on every navigation, which changes two of its buttons at most.
+const TabButton = memo(function TabButtonView({
+  routeKey,
+  name,
+  isSelected,
+  badgeCount,
+  onSelect,
+  onLayout,
+}: TabButtonProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const label = t(`common.tabs.${name}`);
+  const color = isSelected ? 'onPrimary' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={
+        badgeCount > 0
+          ? t('common.tabWithPending', { label, count: badgeCount })
+          : label
+      }
+      onPress={() => onSelect(routeKey, name)}
+      onLayout={event => onLayout(routeKey, event.nativeEvent.layout)}
+      style={styles.tab}
+    >
+      <View>
+        <Icon icon={TAB_ICONS[name]} color={color} />
+        {badgeCount > 0 && (
+          <View style={[styles.badge, { backgroundColor: colors.dangerFill }]}>
+            <Text
+              variant="tabLabel"
+              color="onFill"
+              allowFontScaling={false}
+              numberOfLines={1}
+            >
+              {badgeCount}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text variant="tabLabel" color={color} allowFontScaling={false}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
 
 function SelectionIndicator({
   layout: { x, width },
