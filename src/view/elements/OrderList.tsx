@@ -1,7 +1,7 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, Entrance, Skeleton, SPACING } from '../../design-system';
@@ -35,13 +35,13 @@ export function NoOrders({ tab, search }: OrderListQuery) {
   );
 }
 
-interface OrderListProps extends OrderListQuery {
+export interface OrderListProps extends OrderListQuery {
   selectedOrderId?: string;
   onOpen: (orderId: string) => void;
 }
 
 /** One tab of orders, with paging, pull-to-refresh and every state. */
-export function OrderList({
+export const OrderList = memo(function OrderListView({
   tab,
   search,
   selectedOrderId,
@@ -96,6 +96,6 @@ export function OrderList({
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ item: { paddingBottom: SPACING.md } });

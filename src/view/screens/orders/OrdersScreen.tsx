@@ -8,10 +8,10 @@ import {
   type TabScreenProps,
 } from '../../../shared/routes';
 import { ConnectionBadge } from '../../elements/ConnectionBadge';
-import { OrderList } from '../../elements/OrderList';
 import { OrderSplitView } from '../../elements/OrderSplitView';
 import { Screen } from '../../elements/Screen';
 import { OrderDetail } from '../order-detail/OrderDetailScreen';
+import { OrderTabLists } from './OrderTabLists';
 
 export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>) {
   const { t } = useTranslation();
@@ -58,7 +58,7 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>) {
           />
         }
       >
-        <OrderList
+        <OrderTabLists
           tab={tab}
           selectedOrderId={selection.selectedOrderId}
           onOpen={selection.openOrder}
