@@ -16,7 +16,13 @@ import { useRunAction } from './useRunAction';
 
 /** Returns the order at once from any cached list, while its own request is running. */
 export function useOrder(orderId: string) {
-  const { error, isFetching, refetch } = useGetOrderQuery(orderId);
+  const { error, isFetching, refetch } = useGetOrderQuery(orderId, {
+    // Only Retry shows a running request, so the start and end of any other must not re-render the order.
+    selectFromResult: result => ({
+      error: result.error,
+      isFetching: result.isFetching && result.error !== undefined,
+    }),
+  });
   const newestOrder = useAppSelector(state =>
     selectNewestOrder(state, orderId),
   );

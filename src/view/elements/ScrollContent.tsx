@@ -19,15 +19,22 @@ export function useContentPadding(): ViewStyle {
   };
 }
 
+export interface ScrollContentProps extends PropsWithChildren {
+  ref?: Ref<ScrollView>;
+  onRefresh?: () => unknown;
+}
+
 /** A Screen's scrolling child, with pull-to-refresh when it has `onRefresh`. */
 export function ScrollContent({
+  ref,
   onRefresh,
   children,
-}: PropsWithChildren<{ onRefresh?: () => unknown }>) {
+}: ScrollContentProps) {
   const { colors } = useTheme();
   const refresh = usePullToRefresh(() => onRefresh?.());
   return (
     <ScrollView
+      ref={ref}
       contentContainerStyle={[useContentPadding(), { gap: SPACING.md }]}
       keyboardShouldPersistTaps="handled"
       refreshControl={

@@ -9,8 +9,11 @@ import { AssignmentSheet } from '../../elements/AssignmentSheet';
 import { CancelOrderSheet } from '../../elements/CancelOrderSheet';
 import { OrderQueryContent } from '../../elements/OrderQueryContent';
 import type { OrderViewProps } from '../../elements/OrderSplitView';
+import {
+  DeferredContent,
+  ProgressiveScrollContent,
+} from '../../elements/ProgressiveScrollContent';
 import { Screen } from '../../elements/Screen';
-import { ScrollContent } from '../../elements/ScrollContent';
 import { AssigneesCard } from './AssigneesCard';
 import { DeliveryCard } from './DeliveryCard';
 import { ExtensionCard } from './ExtensionCard';
@@ -59,7 +62,7 @@ export function OrderDetail({ orderId, onBack }: OrderViewProps) {
         )
       }
     >
-      <ScrollContent onRefresh={query.refetch}>
+      <ProgressiveScrollContent onRefresh={query.refetch}>
         <OrderQueryContent query={query} onBack={onBack}>
           {order => (
             <>
@@ -67,16 +70,18 @@ export function OrderDetail({ orderId, onBack }: OrderViewProps) {
               <UndecidedItems order={order} />
               <OrderItemsCard order={order} />
               <AssigneesCard order={order} onAssign={setOpenSheet} />
-              <DeliveryCard order={order} />
-              <ExtensionCard order={order} />
-              <TimelineCard order={order} />
-              {order.allowedActions.includes('cancel') && (
-                <ActionButton
-                  variant="secondary"
-                  label={t('orders.actions.cancel')}
-                  onPress={() => setOpenSheet('cancel')}
-                />
-              )}
+              <DeferredContent>
+                <DeliveryCard order={order} />
+                <ExtensionCard order={order} />
+                <TimelineCard order={order} />
+                {order.allowedActions.includes('cancel') && (
+                  <ActionButton
+                    variant="secondary"
+                    label={t('orders.actions.cancel')}
+                    onPress={() => setOpenSheet('cancel')}
+                  />
+                )}
+              </DeferredContent>
               {openSheet === 'cancel' &&
                 order.allowedActions.includes('cancel') && (
                   <CancelOrderSheet order={order} onClose={closeSheet} />
@@ -98,7 +103,7 @@ export function OrderDetail({ orderId, onBack }: OrderViewProps) {
             </>
           )}
         </OrderQueryContent>
-      </ScrollContent>
+      </ProgressiveScrollContent>
     </Screen>
   );
 }

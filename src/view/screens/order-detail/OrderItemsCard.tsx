@@ -1,7 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Badge,
   Column,
@@ -17,6 +17,11 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import type { Order, OrderItem } from '../../../shared/api/schema.generated';
 import { getFoundQty } from '../../../shared/picking/orderItems';
 import { ItemOptionsSheet } from '../../elements/item-options/ItemOptionsSheet';
+import { useIsFirstPass } from '../../elements/ProgressiveScrollContent';
+
+// Lower bounds, from which follows the most rows that a window can show.
+const MIN_ROW_HEIGHT = 58;
+const MIN_HEADER_AND_SUMMARY_HEIGHT = 160;
 
 export function OrderItemsCard({ order }: { order: Order }) {
   const { t } = useTranslation();
@@ -24,17 +29,22 @@ export function OrderItemsCard({ order }: { order: Order }) {
   const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
   const isEditable = order.allowedActions.includes('adjustItems');
   const selectedItem = order.items.find(item => item.id === selectedItemId);
+  const maxVisibleRowCount = Math.ceil(
+    (useWindowDimensions().height - MIN_HEADER_AND_SUMMARY_HEIGHT) /
+      MIN_ROW_HEIGHT,
+  );
+  const items = useIsFirstPass()
+    ? order.items.slice(0, maxVisibleRowCount)
+    : order.items;
   return (
     <>
       <ListCard>
-        {order.items.map(item => (
+        {items.map(item => (
           <OrderItemRow
             key={item.id}
             item={item}
             isPreparing={order.status === 'preparing'}
-            onOpenOptions={
-              isEditable ? () => setSelectedItemId(item.id) : undefined
-            }
+            onOpenOptions={isEditable ? setSelectedItemId : undefined}
           />
         ))}
         <Row justify="space-between" style={styles.row}>
@@ -65,14 +75,14 @@ export function OrderItemsCard({ order }: { order: Order }) {
   );
 }
 
-function OrderItemRow({
+const OrderItemRow = memo(function OrderItemRowView({
   item,
   isPreparing,
   onOpenOptions,
 }: {
   item: OrderItem;
   isPreparing: boolean;
-  onOpenOptions?: () => void;
+  onOpenOptions?: (itemId: string) => void;
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -133,13 +143,13 @@ function OrderItemRow({
             variant="plain"
             icon={EllipsisVertical}
             accessibilityLabel={t('orders.item.options', { name: item.name })}
-            onPress={onOpenOptions}
+            onPress={() => onOpenOptions(item.id)}
           />
         </View>
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 10 },
