@@ -30,6 +30,7 @@ import { ProductThumbnail } from './ProductThumbnail';
 interface OrderListItemProps {
   order: Order;
   onOpen: (orderId: string) => void;
+  onReject?: (orderId: string) => void;
   /** True for the order in the detail pane. */
   isSelected?: boolean;
   /** `compact` leaves out the row of products. */
@@ -42,6 +43,7 @@ const DAY_CHANGE_INTERVAL_MS = 60_000;
 export const OrderListItem = memo(function OrderListItemView({
   order: listedOrder,
   onOpen,
+  onReject,
   isSelected = false,
   size = 'regular',
 }: OrderListItemProps) {
@@ -104,7 +106,11 @@ export const OrderListItem = memo(function OrderListItemView({
       <Perforation />
       <View style={styles.footer}>
         {isPending ? (
-          <PendingOrderActions key={order.id} order={order} />
+          <PendingOrderActions
+            key={order.id}
+            order={order}
+            onReject={onReject}
+          />
         ) : (
           <ProgressRow order={order} />
         )}

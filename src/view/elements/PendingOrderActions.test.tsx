@@ -80,3 +80,23 @@ test('an order announced on the stream gets its own Accept button', async () => 
   await screen.findByText('#1002 · Tom');
   expect(screen.getAllByRole('button', { name: 'Accept' })).toHaveLength(2);
 });
+
+test('a typed reason is kept when newer orders push its order off the dashboard', async () => {
+  pressButton('Reject');
+  fireEvent.changeText(screen.getByLabelText('In your own words'), 'Short of');
+  server.data.ordersByTab.pending?.push(
+    ...['1002', '1003', '1004', '1005', '1006'].map(number =>
+      createOrder({ number }),
+    ),
+  );
+
+  act(() => server.publishEvent({ type: 'order_placed' }));
+
+  await screen.findByTestId('order-1006', { includeHiddenElements: true });
+  expect(
+    screen.queryByTestId('order-1001', { includeHiddenElements: true }),
+  ).toBeNull();
+  expect(screen.getByLabelText('In your own words')).toHaveDisplayValue(
+    'Short of',
+  );
+});

@@ -11,9 +11,12 @@ import { CancelOrderSheet } from './CancelOrderSheet';
 export function PendingOrderActions({
   order,
   size,
+  onReject,
 }: {
   order: Order;
   size?: ButtonProps['size'];
+  /** Replaces this component's own sheet, for a parent that may unmount it while a reason is being typed. */
+  onReject?: (orderId: string) => void;
 }) {
   const { t } = useTranslation();
   const { transitionTo, isLoading } = useOrderTransition(order);
@@ -25,7 +28,7 @@ export function PendingOrderActions({
         size={size}
         label={t('orders.actions.reject')}
         isDisabled={isLoading}
-        onPress={() => setIsRejecting(true)}
+        onPress={() => (onReject ? onReject(order.id) : setIsRejecting(true))}
       />
       <ActionButton
         size={size}
