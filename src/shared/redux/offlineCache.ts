@@ -1,9 +1,12 @@
 import type { Middleware } from '@reduxjs/toolkit';
+import type { OrderTab } from '../api/schema.generated';
 import type { AccountCache } from '../services/AccountCache';
 import { baseApi } from './baseApi';
+import type { connectionSlice } from './connectionSlice';
 import { dashboardApi } from './dashboardApi';
 import { ordersApi } from './ordersApi';
 import type { sessionSlice } from './sessionSlice';
+import type { AppThunk } from './store';
 import { storeApi } from './storeApi';
 import { teamApi } from './teamApi';
 import { walletApi } from './walletApi';
@@ -21,6 +24,7 @@ const CACHED_ENDPOINTS = [
 
 interface CachingState {
   api: ReturnType<typeof baseApi.reducer>;
+  connection: ReturnType<typeof connectionSlice.reducer>;
   session: ReturnType<typeof sessionSlice.reducer>;
 }
 
@@ -53,6 +57,22 @@ function trimPages(data: unknown): unknown {
     : data;
 }
 
+function getUpdateTimeKey(tab: OrderTab): string {
+  return `listUpdateTimeMs(${tab})`;
+}
+
+/** Returns the server's time at which the list of `tab` was last received, in this run of the app or an earlier one. */
+export function getListUpdateTimeMs(
+  tab: OrderTab,
+): AppThunk<number | undefined> {
+  return (_dispatch, getState, { cache }) => {
+    const accountId = getState().session.account?.id;
+    return accountId
+      ? cache.getValue(accountId, getUpdateTimeKey(tab))
+      : undefined;
+  };
+}
+
 /** Stores each result of CACHED_ENDPOINTS, and shows it while a later request that has no data yet is running. */
 export function createOfflineCacheMiddleware(
   cache: AccountCache,
@@ -77,6 +97,13 @@ export function createOfflineCacheMiddleware(
     const result = next(action);
     if (isFulfilled && getData() !== previousData && !isSearch(originalArgs)) {
       cache.setValue(accountId, queryCacheKey, trimPages(getData()));
+    }
+    if (ordersApi.endpoints.listOrders.matchFulfilled(action) && getData()) {
+      cache.setValue(
+        accountId,
+        getUpdateTimeKey(action.meta.arg.originalArgs.tab),
+        Date.now() + store.getState().connection.clockOffsetMs,
+      );
     }
     const value =
       isStarted && previousData === undefined

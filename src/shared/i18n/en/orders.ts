@@ -2,7 +2,8 @@ export const orders = {
   title: 'Orders',
   waiting_one: '{{count}} waiting for you',
   waiting_other: '{{count}} waiting for you',
-  noneWaiting: 'Nothing waiting for you',
+  noneWaiting: 'No new orders',
+  lastUpdate: 'Last update {{time}}',
   tabs: {
     pending: 'Pending',
     active: 'Active',
@@ -28,6 +29,7 @@ export const orders = {
     subtitle: 'Every order, newest first',
     open: 'Search order history',
     search: 'Order number or customer name',
+    searchPlaceholder: 'Number or customer',
     noMatchTitle: 'No matching orders',
     noMatchMessage:
       'Check the order number, or try the start of the customer’s name.',
@@ -115,7 +117,7 @@ export const orders = {
     free: 'Free now',
     current: 'Assigned',
     done: '{{name}} assigned to order #{{number}}',
-    none: 'Not assigned',
+    none: { picker: 'No picker yet', driver: 'No driver yet' },
     assign: 'Assign',
     change: 'Change',
     choose: { picker: 'Choose picker', driver: 'Choose driver' },
@@ -123,7 +125,7 @@ export const orders = {
   detail: {
     title: 'Order',
     total: 'Total',
-    deliverTo: 'Deliver to',
+    deliveryAddress: 'Delivery address',
     timeline: 'Timeline',
     bySystem: 'Automatic',
     goneTitle: 'This order isn’t available',

@@ -3,7 +3,8 @@ export const orders = {
   waiting_one: '{{count}} en espera',
   waiting_many: '{{count}} en espera',
   waiting_other: '{{count}} en espera',
-  noneWaiting: 'Nada en espera',
+  noneWaiting: 'Sin pedidos nuevos',
+  lastUpdate: 'Actualizado: {{time}}',
   tabs: {
     pending: 'Nuevos',
     active: 'Activos',
@@ -28,7 +29,8 @@ export const orders = {
     title: 'Historial',
     subtitle: 'Los más recientes primero',
     open: 'Buscar en el historial',
-    search: 'Número o cliente',
+    search: 'Número de pedido o nombre del cliente',
+    searchPlaceholder: 'Número o cliente',
     noMatchTitle: 'Ningún pedido coincide',
     noMatchMessage:
       'Revisa el número o prueba con el inicio del nombre del cliente.',
@@ -122,7 +124,7 @@ export const orders = {
     free: 'Libre ahora',
     current: 'Asignado',
     done: 'Pedido #{{number}} asignado a {{name}}',
-    none: 'Sin asignar',
+    none: { picker: 'Sin preparador', driver: 'Sin repartidor' },
     assign: 'Asignar',
     change: 'Cambiar',
     choose: { picker: 'Elegir preparador', driver: 'Elegir repartidor' },
@@ -130,7 +132,7 @@ export const orders = {
   detail: {
     title: 'Pedido',
     total: 'Total',
-    deliverTo: 'Entregar en',
+    deliveryAddress: 'Dirección de entrega',
     timeline: 'Actividad',
     bySystem: 'Automático',
     goneTitle: 'Este pedido no está disponible',

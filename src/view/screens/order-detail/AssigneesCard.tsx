@@ -43,8 +43,8 @@ export function AssigneesCard({
                 <IconTile icon={icon} tone="neutral" isRound />
               )
             }
-            title={name ?? t('orders.assignment.none')}
-            subtitle={t(`common.roles.${role}`)}
+            title={name ?? t(`orders.assignment.none.${role}`)}
+            subtitle={name ? t(`common.roles.${role}`) : undefined}
             trailing={
               isAssignable && (
                 <ActionButton

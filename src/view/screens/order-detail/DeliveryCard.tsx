@@ -40,7 +40,7 @@ export function DeliveryCard({ order }: { order: Order }) {
       <ListRow
         leading={<IconTile icon={MapPin} isRound />}
         title={deliveryAddress || t('orders.fulfilment.delivery')}
-        subtitle={note || t('orders.detail.deliverTo')}
+        subtitle={note || t('orders.detail.deliveryAddress')}
         trailing={
           (isInProgress(order) || order.status === 'dispatched') && (
             <IconButton

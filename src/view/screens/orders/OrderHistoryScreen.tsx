@@ -27,6 +27,7 @@ export function OrderHistoryScreen({
         toolbar={
           <SearchField
             label={t('orders.history.search')}
+            placeholder={t('orders.history.searchPlaceholder')}
             value={searchText}
             onChangeText={setSearchText}
           />

@@ -12,6 +12,7 @@ import { OrderSplitView } from '../../elements/OrderSplitView';
 import { Screen } from '../../elements/Screen';
 import { OrderDetail } from '../order-detail/OrderDetailScreen';
 import { OrderTabLists } from './OrderTabLists';
+import { useLastUpdateText } from './useLastUpdateText';
 
 export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>) {
   const { t } = useTranslation();
@@ -29,17 +30,18 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>) {
       .filter(Boolean)
       .join(' '),
   }));
+  const lastUpdateText = useLastUpdateText(tab);
+  const waitingText =
+    counts &&
+    (counts.pending > 0
+      ? t('orders.waiting', { count: counts.pending })
+      : t('orders.noneWaiting'));
 
   return (
     <OrderSplitView selection={selection} orderView={OrderDetail}>
       <Screen
         title={t('orders.title')}
-        subtitle={
-          counts &&
-          (counts.pending > 0
-            ? t('orders.waiting', { count: counts.pending })
-            : t('orders.noneWaiting'))
-        }
+        subtitle={lastUpdateText ?? waitingText}
         actions={
           <>
             <ConnectionBadge />

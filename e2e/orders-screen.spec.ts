@@ -1,0 +1,96 @@
+import type { Page } from '@playwright/test';
+import type { Backend, FixtureStore } from './support/Backend';
+import { API_REQUESTS } from './support/device';
+import { expect, test } from './support/fixtures';
+
+const LAST_UPDATE_TEXT = /^Last update \d\d:\d\d$/;
+
+async function placeOrders(
+  backend: Backend,
+  store: FixtureStore,
+  orderCount: number,
+): Promise<void> {
+  for (let index = 0; index < orderCount; index++) {
+    await backend.placeOrder(store, {
+      items: [{ productId: store.products[0].id, qty: 1 }],
+    });
+  }
+}
+
+function getListItem(page: Page, orderNumber: string) {
+  return page.getByRole('button', { name: `#${orderNumber} ·` });
+}
+
+test('the header says when the list was last updated once the app is offline', async ({
+  store,
+  openApp,
+}) => {
+  const page = await openApp(store.retailer, 'retailer', '/orders');
+  await expect(
+    page.getByRole('heading', { name: 'No orders here yet' }),
+  ).toBeVisible();
+  await expect(page.getByText(LAST_UPDATE_TEXT)).toBeHidden();
+
+  await page.context().setOffline(true);
+
+  await expect(page.getByText(LAST_UPDATE_TEXT)).toBeVisible();
+});
+
+test('an offline launch on a later day shows the date of the cached list', async ({
+  store,
+  openApp,
+}) => {
+  const page = await openApp(store.retailer, 'retailer', '/orders');
+  await expect(
+    page.getByRole('heading', { name: 'No orders here yet' }),
+  ).toBeVisible();
+  await page.route(API_REQUESTS, route => route.abort());
+  await page.clock.setSystemTime(new Date('2099-06-15T12:00:00Z'));
+
+  await page.reload();
+
+  await expect(
+    page.getByText(/^Last update \w{3} \d+, \d\d:\d\d$/),
+  ).toBeVisible();
+});
+
+test('the Pending list keeps its scroll position during a visit to Active', async ({
+  backend,
+  store,
+  openApp,
+}) => {
+  await placeOrders(backend, store, 6);
+  const page = await openApp(store.retailer, 'retailer', '/orders');
+  await getListItem(page, '1005').scrollIntoViewIfNeeded();
+
+  await page.getByRole('tab', { name: 'Active' }).click();
+  await expect(
+    page.getByTestId('order-1005').filter({ visible: true }),
+  ).toBeHidden();
+  await page.getByRole('tab', { name: 'Pending' }).click();
+
+  await expect(getListItem(page, '1005')).toBeInViewport();
+});
+
+test('an order of 60 lines shows its last line and its timeline', async ({
+  backend,
+  openApp,
+}) => {
+  const store = await backend.createStore({
+    products: Array.from({ length: 60 }, (_, index) => ({
+      name: `Product ${index + 1}`,
+      sku: String(1000 + index),
+      priceMinor: 100,
+      stockCount: 1,
+    })),
+  });
+  await backend.placeOrder(store, {
+    items: store.products.map(({ id }) => ({ productId: id, qty: 1 })),
+  });
+  const page = await openApp(store.retailer, 'retailer', '/orders');
+
+  await getListItem(page, '1001').click();
+
+  await expect(page.getByText(/^Product \d+$/)).toHaveCount(60);
+  await expect(page.getByTestId('order-timeline')).toBeVisible();
+});
