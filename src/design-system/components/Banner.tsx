@@ -3,6 +3,7 @@ import type { IconComponent } from '../icons/types';
 import { useTheme } from '../theme';
 import { RADIUS, SIZE, SPACING } from '../tokens';
 import { useAnnouncement } from '../useAnnouncement';
+import { useLayout } from '../useLayout';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -28,6 +29,7 @@ export function Banner({
   action,
 }: BannerProps) {
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   useAnnouncement(message);
   const color = TEXT_COLORS[tone];
   const backgroundColor =
@@ -35,19 +37,31 @@ export function Banner({
       ? colors.bannerBackground
       : colors.tones[tone].background;
   return (
-    <Row gap="md" style={[styles.banner, { backgroundColor }]}>
+    <Row wrap={hasLargeText} style={[styles.banner, { backgroundColor }]}>
       <Icon icon={icon} size={18} color={color} />
       <Text
         role="alert"
         variant="bodyMedium"
         color={color}
+        maxFontSizeMultiplier={1.5}
         style={styles.message}
       >
         {message}
       </Text>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="label" color={color} align="right">
+        <Touchable
+          onPress={action.onPress}
+          style={[
+            styles.action,
+            hasLargeText ? styles.actionBelow : styles.actionBeside,
+          ]}
+        >
+          <Text
+            variant="label"
+            color={color}
+            align="right"
+            maxFontSizeMultiplier={1.5}
+          >
             {action.label}
           </Text>
         </Touchable>
@@ -58,10 +72,13 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: {
+    columnGap: SPACING.md,
     minHeight: SIZE.touchTarget,
     paddingHorizontal: 14,
     borderRadius: RADIUS.control,
   },
   message: { flex: 1, paddingVertical: SPACING.md },
-  action: { justifyContent: 'center', maxWidth: '35%' },
+  action: { justifyContent: 'center' },
+  actionBeside: { maxWidth: '35%' },
+  actionBelow: { width: '100%', marginTop: -SPACING.md },
 });

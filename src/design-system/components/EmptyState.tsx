@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { IconComponent } from '../icons/types';
-import { SPACING, type Tone } from '../tokens';
+import { useTheme } from '../theme';
+import { RADIUS, SPACING, type Tone } from '../tokens';
 import { IconTile } from './IconTile';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -21,10 +22,13 @@ export function EmptyState({
   tone,
   action,
 }: EmptyStateProps) {
+  const { colors } = useTheme();
   return (
     <Column align="center" gap="lg" style={styles.state}>
-      <IconTile icon={icon} tone={tone} size={80} isRound />
-      <Column gap="xs">
+      <View style={[styles.tileOutline, { borderColor: colors.border }]}>
+        <IconTile icon={icon} tone={tone} size={78} isRound />
+      </View>
+      <Column gap="xs" style={styles.texts}>
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
@@ -32,11 +36,14 @@ export function EmptyState({
           {message}
         </Text>
       </Column>
-      {action}
+      {!!action && <View style={styles.action}>{action}</View>}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   state: { paddingVertical: SPACING.xxl, paddingHorizontal: SPACING.lg },
+  tileOutline: { borderWidth: 1, borderRadius: RADIUS.full },
+  texts: { width: '100%', maxWidth: 340 },
+  action: { minWidth: 160, maxWidth: '100%' },
 });

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, type ColorName } from '../tokens';
+import { useLayout } from '../useLayout';
 import { Icon } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -11,6 +12,7 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
+  /** Left out with very large text, which needs the width. */
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`. In that case it must not be a control itself. */
   trailing?: ReactNode;
@@ -27,9 +29,10 @@ export function ListRow({
   trailing,
   isDisabled = false,
 }: ListRowProps) {
+  const { hasLargeText } = useLayout();
   const content = (
     <>
-      {leading}
+      {!hasLargeText && leading}
       <Column fill>
         <Text
           variant="rowTitle"

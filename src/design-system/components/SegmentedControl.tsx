@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { IconComponent } from '../icons/types';
 import { useTheme } from '../theme';
 import { RADIUS, SPACING } from '../tokens';
@@ -20,67 +20,62 @@ export interface OptionGroupProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** Scrolls sideways when its labels do not fit. */
+/** Wraps onto further lines when its labels do not fit. */
 export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
 }: OptionGroupProps<Value>) {
   const { colors } = useTheme();
-  const { isCompact } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
   return (
     <View
+      role="tablist"
       style={[
         styles.track,
         { backgroundColor: colors.inset, borderColor: colors.border },
       ]}
     >
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <View role="tablist" style={styles.segments}>
-          {options.map(option => {
-            const isSelected = option.value === value;
-            const color = isSelected ? 'onPrimary' : 'textSecondary';
-            return (
-              <Touchable
-                key={option.value}
-                role="tab"
-                aria-selected={isSelected}
-                onPress={() => onChange(option.value)}
-                style={[
-                  styles.segment,
-                  isSelected && { backgroundColor: colors.primary },
-                ]}
-              >
-                {isSelected && <GradientFill stops={colors.primaryGradient} />}
-                {option.icon && (
-                  <Icon icon={option.icon} size={16} color={color} />
-                )}
-                <Text
-                  variant="label"
-                  color={color}
-                  numberOfLines={1}
-                  style={isCompact ? styles.compactLabel : styles.label}
-                >
-                  {option.label}
-                </Text>
-              </Touchable>
-            );
-          })}
-        </View>
-      </ScrollView>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'onPrimary' : 'textSecondary';
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              hasLargeText && styles.wideSegment,
+              isSelected && { backgroundColor: colors.primary },
+            ]}
+          >
+            {isSelected && <GradientFill stops={colors.primaryGradient} />}
+            {option.icon && <Icon icon={option.icon} size={16} color={color} />}
+            <Text
+              variant="label"
+              color={color}
+              numberOfLines={1}
+              style={isCompact ? styles.compactLabel : styles.label}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: RADIUS.listItem, borderWidth: 1, overflow: 'hidden' },
-  content: { flexGrow: 1 },
-  segments: { flexGrow: 1, flexDirection: 'row', padding: 3 },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: RADIUS.listItem,
+    borderWidth: 1,
+  },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -91,6 +86,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
     overflow: 'hidden',
   },
+  wideSegment: { paddingHorizontal: SPACING.md },
   label: { fontSize: 13 },
   compactLabel: { fontSize: 12 },
 });

@@ -142,19 +142,24 @@ export function Sheet({
             },
           ]}
         >
-          <Row gap="sm">
-            <Column fill>
-              <Text role="heading" variant="title">
+          <Column>
+            <Row gap="sm">
+              <Text
+                role="heading"
+                variant="title"
+                maxFontSizeMultiplier={1.4}
+                style={styles.title}
+              >
                 {title}
               </Text>
-              {!!subtitle && <Text color="textSecondary">{subtitle}</Text>}
-            </Column>
-            <IconButton
-              icon={X}
-              accessibilityLabel={t('common.close')}
-              onPress={onClose}
-            />
-          </Row>
+              <IconButton
+                icon={X}
+                accessibilityLabel={t('common.close')}
+                onPress={onClose}
+              />
+            </Row>
+            {!!subtitle && <Text color="textSecondary">{subtitle}</Text>}
+          </Column>
           {children}
         </Column>
       </BottomSheetScrollView>
@@ -174,5 +179,6 @@ const styles = StyleSheet.create({
     marginVertical: 10,
     borderRadius: RADIUS.full,
   },
+  title: { flex: 1 },
   content: { paddingHorizontal: 20 },
 });

@@ -39,7 +39,13 @@ function SkeletonRow() {
 }
 
 const SHAPES: Record<SkeletonShape, () => ReactElement> = {
-  summary: () => <Block height={136} />,
+  summary: () => (
+    <Card style={styles.summary}>
+      <Block width="35%" height={12} />
+      <Block width="60%" height={32} />
+      <Block height={34} />
+    </Card>
+  ),
   card: () => (
     <Card>
       <SkeletonRow />
@@ -71,6 +77,7 @@ export function Skeleton({ shapes }: { shapes: readonly SkeletonShape[] }) {
 
 const styles = StyleSheet.create({
   shapes: { gap: SPACING.md },
+  summary: { gap: SPACING.md, borderRadius: RADIUS.summary },
   block: { borderRadius: RADIUS.control },
   row: { paddingVertical: SPACING.md },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import type { IconComponent } from '../icons/types';
 import { useTheme } from '../theme';
 import { FONT_FAMILY, RADIUS, SPACING } from '../tokens';
+import { useLayout } from '../useLayout';
 import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
@@ -31,6 +32,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { colors, isDark } = useTheme();
+  const { hasLargeText } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderColor = isFocused ? colors.link : colors.border;
   return (
@@ -49,7 +51,9 @@ export function TextField({
           },
         ]}
       >
-        {icon && <Icon icon={icon} size={18} color="textTertiary" />}
+        {icon && !hasLargeText && (
+          <Icon icon={icon} size={18} color="textTertiary" />
+        )}
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}

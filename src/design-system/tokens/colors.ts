@@ -29,7 +29,7 @@ export const LIGHT_COLORS = {
   inset: '#F1F5F9',
   textPrimary: '#0F172A',
   textSecondary: '#475569',
-  textTertiary: '#5F6F86',
+  textTertiary: '#556378',
   border: 'rgba(15, 23, 42, 0.09)',
   controlBorder: '#8494AB',
   controlTrack: '#CBD5E1',

@@ -61,13 +61,13 @@ export function startLiveUpdates(): AppThunk<() => void> {
     );
     const connection = new StreamConnection(services.network, client.sessions, {
       onOpen() {
-        dispatch(streamStateChanged(true));
+        dispatch(streamStateChanged('open'));
         dispatch(reachabilityChanged(true));
         refetchAll();
       },
       onEvent: handleEvent,
       onDown() {
-        dispatch(streamStateChanged(false));
+        dispatch(streamStateChanged('down'));
         mayHaveLostEvents = true;
       },
       onPoll: pollServer,
@@ -138,7 +138,7 @@ export function startLiveUpdates(): AppThunk<() => void> {
         if (
           toApiError(error).code === 'timeout' &&
           !isStopped &&
-          !getState().connection.isStreamOpen
+          getState().connection.streamState !== 'open'
         ) {
           dispatch(reachabilityChanged(false));
         }
@@ -170,7 +170,7 @@ export function startLiveUpdates(): AppThunk<() => void> {
       stopWatchingNetwork();
       connection.close();
       inbox.close();
-      dispatch(streamStateChanged(false));
+      dispatch(streamStateChanged('connecting'));
     };
   };
 }

@@ -1,9 +1,11 @@
+import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import {
+  Icon,
   IconTile,
   ListCard,
   ListRow,
@@ -22,6 +24,8 @@ const OPTIONS = [
 interface AvailabilitySheetProps {
   productIds: string[];
   subtitle: string;
+  /** The option to mark, when all of `productIds` have it. */
+  current?: (typeof OPTIONS)[number]['availability'];
   onSwitched: () => void;
   onClose: () => void;
 }
@@ -30,6 +34,7 @@ interface AvailabilitySheetProps {
 export function AvailabilitySheet({
   productIds,
   subtitle,
+  current,
   onSwitched,
   onClose,
 }: AvailabilitySheetProps) {
@@ -51,8 +56,10 @@ export function AvailabilitySheet({
             subtitle={t(`inventory.availability.hints.${availability}`)}
             leading={<IconTile icon={icon} tone={tone} />}
             trailing={
-              pendingAvailability === availability && (
+              pendingAvailability === availability ? (
                 <ActivityIndicator color={colors.link} aria-hidden />
+              ) : (
+                current === availability && <Icon icon={Check} color="link" />
               )
             }
             isDisabled={isOffline || pendingAvailability !== undefined}

@@ -15,6 +15,7 @@ import {
 } from '../../design-system';
 import { useTabBarSpace } from '../../hooks/useTabBarSpace';
 import { OfflineBanner } from './OfflineBanner';
+import { SCROLL_MARGIN } from './ScrollContent';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Fixed content under the header, such as tabs or a search field. */
@@ -68,8 +69,10 @@ export function Screen({
       <View
         style={[
           styles.column,
-          styles.screen,
-          !footer && { marginBottom: bottomSpace },
+          styles.content,
+          !footer && {
+            marginBottom: bottomSpace + (isTab ? SCROLL_MARGIN : 0),
+          },
         ]}
       >
         {children}
@@ -97,6 +100,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  content: { flex: 1, marginTop: SCROLL_MARGIN },
   column: {
     width: '100%',
     maxWidth: SIZE.maxContentWidth,

@@ -10,11 +10,14 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 // Keeps the focused field, and its error, above a footer that sits on the keyboard.
 const KEYBOARD_OFFSET = SIZE.mainButton + SPACING.xxl * 2;
 
+/** Keeps the straight edge of scrolled content off the round corners of the header and the tab bar. */
+export const SCROLL_MARGIN = 6;
+
 /** The padding of a Screen's scrolling child. */
 export function useContentPadding(): ViewStyle {
   return {
     paddingHorizontal: useLayout().gutter,
-    paddingTop: SPACING.md,
+    paddingTop: SPACING.md - SCROLL_MARGIN,
     paddingBottom: SPACING.lg,
   };
 }

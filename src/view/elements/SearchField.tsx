@@ -28,6 +28,7 @@ export function SearchField({ trailing, ...props }: SearchFieldProps) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={1.4}
       maxLength={80}
       trailing={props.value ? clearButton : trailing}
       {...props}

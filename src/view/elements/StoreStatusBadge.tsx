@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, type Tone } from '../../design-system';
+import { Badge, useLayout, type Tone } from '../../design-system';
 import type { Store, StoreStatus } from '../../shared/api/schema.generated';
 
 const STATUS_TONES: Record<StoreStatus, Tone> = {
@@ -15,12 +15,14 @@ export function StoreStatusBadge({
   store: Store;
 }) {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
+  const labelKey = status === 'busy' && isCompact ? 'busyShort' : status;
   return (
     <Badge
       testID="store-status"
       dot="static"
       tone={STATUS_TONES[status]}
-      label={t(`dashboard.status.${status}`, { minutes: busyExtraMinutes })}
+      label={t(`dashboard.status.${labelKey}`, { minutes: busyExtraMinutes })}
     />
   );
 }

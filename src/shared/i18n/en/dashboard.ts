@@ -10,6 +10,7 @@ export const dashboard = {
   status: {
     open: 'Open',
     busy: 'Busy +{{minutes}} min',
+    busyShort: 'Busy',
     paused: 'Paused',
     closed: 'Closed',
   },

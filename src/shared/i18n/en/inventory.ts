@@ -5,6 +5,7 @@ export const inventory = {
   addProduct: 'Add product',
   importProducts: 'Import or export products',
   search: 'Search name or SKU',
+  searchPlaceholder: 'Name or SKU',
   scan: 'Scan a barcode',
   scanPlaceholder: 'Scan or type a barcode',
   filters: {
@@ -94,7 +95,7 @@ export const inventory = {
     priceInvalid: 'Enter a price like {{example}}.',
     priceOutOfRange: 'Enter a price from {{min}} to {{max}}.',
     stockCount: 'Stock count',
-    category: 'Category',
+    category: 'Category (optional)',
     categorySuggestions: 'Suggested categories',
     starterCategories: {
       produce: 'Fruit and veg',

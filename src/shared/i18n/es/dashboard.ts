@@ -10,6 +10,7 @@ export const dashboard = {
   status: {
     open: 'Abierta',
     busy: 'Ocupada +{{minutes}} min',
+    busyShort: 'Ocupada',
     paused: 'En pausa',
     closed: 'Cerrada',
   },

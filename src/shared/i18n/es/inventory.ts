@@ -5,7 +5,8 @@ export const inventory = {
   productCount_other: '{{total}} productos',
   addProduct: 'Añadir producto',
   importProducts: 'Importar o exportar productos',
-  search: 'Nombre o SKU',
+  search: 'Buscar por nombre o SKU',
+  searchPlaceholder: 'Nombre o SKU',
   scan: 'Escanear un código',
   scanPlaceholder: 'Escanea o escribe',
   filters: {
@@ -104,7 +105,7 @@ export const inventory = {
     priceInvalid: 'Escribe un precio como {{example}}.',
     priceOutOfRange: 'Escribe un precio de {{min}} a {{max}}.',
     stockCount: 'Stock',
-    category: 'Categoría',
+    category: 'Categoría (opcional)',
     categorySuggestions: 'Categorías sugeridas',
     starterCategories: {
       produce: 'Frutas y verduras',

@@ -31,7 +31,7 @@ export function DaySummary({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isCompact } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
   const { formatMoney } = useFormatters();
   const navigation = useNavigation();
   return (
@@ -57,7 +57,7 @@ export function DaySummary({
       </Touchable>
       <Row
         wrap
-        justify="space-between"
+        justify={hasLargeText ? 'flex-start' : 'space-between'}
         style={[styles.counts, { borderColor: colors.summaryTrack }]}
       >
         {COUNTS.map(({ name, tab }) => (
@@ -67,7 +67,7 @@ export function DaySummary({
             onPress={() =>
               navigation.navigate('Tabs', { screen: 'Orders', params: { tab } })
             }
-            style={styles.count}
+            style={[styles.count, hasLargeText && styles.wrappedCount]}
           >
             <Text
               variant="title"
@@ -100,5 +100,6 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
   },
   count: { alignItems: 'center' },
+  wrappedCount: { minWidth: '50%' },
   compactLabel: { fontSize: 11, letterSpacing: -0.2 },
 });

@@ -130,7 +130,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     gap: SPACING.sm,
     paddingVertical: SPACING.md,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
   },
   spinner: { height: ICON_SIZE },
 });

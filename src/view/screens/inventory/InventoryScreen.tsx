@@ -1,8 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   IconButton,
   Row,
+  SPACING,
+  useLayout,
   type ScreenHeaderProps,
 } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -21,6 +24,7 @@ import { useSelection } from './useSelection';
 export function InventoryScreen() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const { hasLargeText } = useLayout();
   const query = useProducts();
   const { filter, changeFilter, visibleProducts = [] } = useInventoryFilter();
   const selection = useSelection();
@@ -82,7 +86,11 @@ export function InventoryScreen() {
         onRefresh={query.refetch}
         header={
           hasProducts ? (
-            <Row gap="md" justify="space-between">
+            <Row
+              wrap={hasLargeText}
+              justify="space-between"
+              style={styles.listHeader}
+            >
               <CategoryFilter
                 products={products}
                 category={filter.category}
@@ -115,3 +123,5 @@ export function InventoryScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ listHeader: { columnGap: SPACING.md } });

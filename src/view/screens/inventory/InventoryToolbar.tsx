@@ -46,7 +46,9 @@ export function InventoryToolbar({
         ref={inputRef}
         label={t('inventory.search')}
         placeholder={t(
-          isAwaitingScan ? 'inventory.scanPlaceholder' : 'inventory.search',
+          isAwaitingScan
+            ? 'inventory.scanPlaceholder'
+            : 'inventory.searchPlaceholder',
         )}
         value={filter.searchText}
         onChangeText={searchText => onChange({ searchText })}

@@ -19,6 +19,7 @@ import { describeProgress, isInProgress } from '../../elements/orderText';
 export function OrderSummary({ order }: { order: Order }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const isCancelled = order.status === 'cancelled';
   const due =
     isInProgress(order) &&
     order.readyBy &&
@@ -31,7 +32,12 @@ export function OrderSummary({ order }: { order: Order }) {
         )}
         <Column fill>
           <Row wrap gap="sm">
-            <Text testID="order-status" variant="headline" color="onSummary">
+            <Text
+              testID="order-status"
+              variant="headline"
+              color="onSummary"
+              maxFontSizeMultiplier={1.3}
+            >
               {t(`orders.status.${order.status}`)}
             </Text>
             <LateBadge order={order} />
@@ -42,11 +48,16 @@ export function OrderSummary({ order }: { order: Order }) {
               .join(' · ')}
           </Text>
         </Column>
-        <Text variant="headline" color="accent" maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="headline"
+          color={isCancelled ? 'onSummaryMuted' : 'accent'}
+          style={isCancelled && styles.cancelledTotal}
+          maxFontSizeMultiplier={1.3}
+        >
           {formatters.formatMoney(order.totalMinor ?? 0)}
         </Text>
       </Row>
-      {order.status !== 'cancelled' && <StatusSteps order={order} />}
+      {!isCancelled && <StatusSteps order={order} />}
     </SummaryCard>
   );
 }
@@ -99,6 +110,7 @@ function StatusSteps({ order }: { order: Order }) {
 }
 
 const styles = StyleSheet.create({
+  cancelledTotal: { textDecorationLine: 'line-through' },
   bar: { height: 5, borderRadius: RADIUS.full },
   label: { fontSize: 11, marginTop: 6, marginRight: -SPACING.sm },
 });

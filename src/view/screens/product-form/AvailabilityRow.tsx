@@ -6,6 +6,13 @@ import type { Product } from '../../../shared/api/schema.generated';
 import { getProductStatus } from '../../../shared/products/productStatus';
 import { AvailabilitySheet } from '../../elements/AvailabilitySheet';
 
+const AVAILABILITY_BY_STATUS = {
+  onSale: 'available',
+  offUntilTomorrow: 'unavailable_until_tomorrow',
+  off: 'unavailable',
+  outOfStock: undefined,
+} as const;
+
 export function AvailabilityRow({ product }: { product: Product }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
@@ -23,6 +30,7 @@ export function AvailabilityRow({ product }: { product: Product }) {
         <AvailabilitySheet
           productIds={[product.id]}
           subtitle={product.name}
+          current={AVAILABILITY_BY_STATUS[getProductStatus(product)]}
           onSwitched={closeSheet}
           onClose={closeSheet}
         />
