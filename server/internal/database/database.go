@@ -25,6 +25,7 @@ type Publisher interface {
 // Database is the connection pool, with the clock and publisher that transactions use.
 type Database struct {
 	pool      *pgxpool.Pool
+	limiter   *storeLimiter
 	clock     clockwork.Clock
 	publisher Publisher
 }
@@ -37,6 +38,8 @@ func Open(ctx context.Context, url string, maxConnections int32, clock clockwork
 	}
 	config.MaxConns = maxConnections
 	config.AfterConnect = registerTypes
+	// A statement of the system across all stores then needs no preamble.
+	config.ConnConfig.RuntimeParams["role"] = string(RoleSystem)
 	// An instance that vanishes in mid-transaction must not keep its store locked.
 	config.ConnConfig.RuntimeParams["idle_in_transaction_session_timeout"] = "30s"
 	// With a parameter in LIMIT or ANY, PostgreSQL would otherwise plan the statement again on every call.
@@ -46,7 +49,7 @@ func Open(ctx context.Context, url string, maxConnections int32, clock clockwork
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
 	}
-	database := &Database{pool: pool, clock: clock, publisher: publisher}
+	database := &Database{pool: pool, limiter: newStoreLimiter(), clock: clock, publisher: publisher}
 	if err := database.Ping(ctx); err != nil {
 		pool.Close()
 		return nil, fmt.Errorf("connect to PostgreSQL at DATABASE_URL: %w", err)
@@ -71,14 +74,7 @@ func (d *Database) GetPoolStats() *pgxpool.Stat {
 
 // As returns queries that each run in a transaction of their own, under the caller's role.
 func (d *Database) As(caller Caller) *db.Queries {
-	return db.New(executor{
-		sender: d.pool,
-		takePreamble: func() *pgx.Batch {
-			batch := &pgx.Batch{}
-			queueCaller(batch, caller.Role, caller)
-			return batch
-		},
-	})
+	return db.New(executor{sender: d.pool, takePreamble: func() *pgx.Batch { return newCallerBatch(caller) }})
 }
 
 // AsSystem is As for the system role, across all stores.

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 )
@@ -13,6 +14,15 @@ const setCallerSQL = `SELECT set_config('role', $1, true),
 
 func queueCaller(batch *pgx.Batch, role Role, caller Caller) {
 	batch.Queue(setCallerSQL, string(role), formatSetting(caller.StoreID), formatSetting(caller.MemberID))
+}
+
+// newCallerBatch returns a batch whose further statements run as caller.
+func newCallerBatch(caller Caller) *pgx.Batch {
+	batch := &pgx.Batch{}
+	if isConnectionDefault := caller.Role == RoleSystem && caller.StoreID == uuid.Nil; !isConnectionDefault {
+		queueCaller(batch, caller.Role, caller)
+	}
+	return batch
 }
 
 type batchSender interface {

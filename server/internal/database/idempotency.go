@@ -36,7 +36,8 @@ func (i *Idempotency) storeResult(ctx context.Context, tx *Tx, result any) error
 	if err != nil {
 		return fmt.Errorf("encode idempotent response: %w", err)
 	}
-	return tx.QueueAsSystem().InsertIdempotencyKey(ctx, db.InsertIdempotencyKeyParams{
+	// Every role may insert a key, which saves a change of role.
+	return tx.queueAs(tx.activeRole).InsertIdempotencyKey(ctx, db.InsertIdempotencyKeyParams{
 		KeyHash:     i.keyHash[:],
 		RequestHash: i.requestHash[:],
 		Response:    response,

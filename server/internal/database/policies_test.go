@@ -209,7 +209,9 @@ func TestRetailerCannotReadCredentialsOrChangeAmounts(t *testing.T) {
 	openSession(t, server).assumeRole(database.RoleRetailer, store, store.Retailer).assertDenied(
 		"SELECT password_hash FROM accounts",
 		"SELECT FROM sessions",
+		"SELECT response FROM idempotency_keys",
 		"UPDATE orders SET total_minor = 99999",
+		"UPDATE orders SET status = 'completed'",
 		"UPDATE stores SET fee_basis_points = 0",
 		"INSERT INTO wallet_transactions DEFAULT VALUES",
 	)

@@ -23,6 +23,7 @@ type Tx struct {
 
 	connection *pgxpool.Conn
 	// queue holds the statements that travel with the next round trip, and activeRole is the role after them.
+	// It is empty while the connection's default applies.
 	queue       *pgx.Batch
 	activeRole  Role
 	events      []live.Event
@@ -42,7 +43,12 @@ func (tx *Tx) AsSystem() *db.Queries {
 // QueueAsSystem is AsSystem for an :exec query whose error needs no handling of its own. The statement travels with
 // the next one, or with the commit, which then reports its error. That saves a round trip.
 func (tx *Tx) QueueAsSystem() *db.Queries {
-	return db.New(queueingExecutor{executor: tx.newExecutor(RoleSystem), tx: tx})
+	return tx.queueAs(RoleSystem)
+}
+
+// QueueAsCaller is QueueAsSystem under the caller's role.
+func (tx *Tx) QueueAsCaller() *db.Queries {
+	return tx.queueAs(tx.Caller.Role)
 }
 
 // Publish sends event to the store's streams once the transaction has committed.
@@ -53,6 +59,10 @@ func (tx *Tx) Publish(event live.Event) {
 // AfterCommit runs callback once the transaction has committed. The callback must not block.
 func (tx *Tx) AfterCommit(callback func()) {
 	tx.afterCommit = append(tx.afterCommit, callback)
+}
+
+func (tx *Tx) queueAs(role Role) *db.Queries {
+	return db.New(queueingExecutor{executor: tx.newExecutor(role), tx: tx, role: role})
 }
 
 func (tx *Tx) newExecutor(role Role) executor {
@@ -75,14 +85,19 @@ func (tx *Tx) takeQueue() *pgx.Batch {
 	return queue
 }
 
+func (tx *Tx) sendQueue(ctx context.Context) error {
+	return tx.connection.SendBatch(ctx, tx.takeQueue()).Close()
+}
+
 // queueingExecutor queues a statement without a result, and runs any other at once.
 type queueingExecutor struct {
 	executor
-	tx *Tx
+	tx   *Tx
+	role Role
 }
 
 func (e queueingExecutor) Exec(_ context.Context, sql string, arguments ...any) (pgconn.CommandTag, error) {
-	e.tx.queueRole(RoleSystem)
+	e.tx.queueRole(e.role)
 	e.tx.queue.Queue(sql, arguments...)
 	return pgconn.CommandTag{}, nil
 }
@@ -94,7 +109,7 @@ func (tx *Tx) commit(ctx context.Context) error {
 		}
 		return nil
 	})
-	if err := tx.connection.SendBatch(ctx, tx.takeQueue()).Close(); err != nil {
+	if err := tx.sendQueue(ctx); err != nil {
 		return fmt.Errorf("commit: %w", err)
 	}
 	return nil

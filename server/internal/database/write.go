@@ -8,6 +8,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"pickbay/server/internal/apperror"
+	"pickbay/server/internal/db"
 	"pickbay/server/internal/live"
 )
 
@@ -17,17 +18,48 @@ const rollbackTimeout = 5 * time.Second
 // The lock serialises the store's writes, so write can check and then update without a race.
 // A request with an Idempotency-Key gets the stored result of its first attempt.
 func WriteStore[T any](ctx context.Context, database *Database, caller Caller, write func(tx *Tx) (T, error)) (T, error) {
+	return LoadAndWriteStore(ctx, database, caller, Load{}, write)
+}
+
+// Load holds the reads that a write starts with, and the role that they run under.
+type Load struct {
+	Role  Role
+	Reads []Read
+}
+
+// LoadAndWriteStore is WriteStore with load between the lock and write. The lock and load share a round trip.
+func LoadAndWriteStore[T any](ctx context.Context, database *Database, caller Caller, load Load, write func(tx *Tx) (T, error)) (result T, err error) {
+	releaseSlot, err := database.limiter.acquireSlot(ctx, caller.StoreID)
+	if err != nil {
+		return result, fmt.Errorf("wait for store %s: %w", caller.StoreID, err)
+	}
+	defer releaseSlot()
+
 	return Write(ctx, database, caller, func(tx *Tx) (result T, err error) {
-		tx.Store, err = tx.AsSystem().LockStore(ctx, caller.StoreID)
-		if IsNoRows(err) {
-			return result, apperror.NewNotFound("store", caller.StoreID)
-		}
-		if err != nil {
-			return result, fmt.Errorf("lock store %s: %w", caller.StoreID, err)
+		if err := tx.lockStore(ctx, load); err != nil {
+			return result, err
 		}
 		tx.Now = database.readClock()
 		return write(tx)
 	})
+}
+
+func (tx *Tx) lockStore(ctx context.Context, load Load) error {
+	storeID := tx.Caller.StoreID
+	queueReads(tx.queue, func(queries *db.Queries) (err error) {
+		if tx.Store, err = queries.LockStore(ctx, storeID); IsNoRows(err) {
+			return apperror.NewNotFound("store", storeID)
+		}
+		return err
+	})
+	if len(load.Reads) > 0 {
+		tx.queueRole(load.Role)
+		queueReads(tx.queue, load.Reads...)
+	}
+	if err := tx.sendQueue(ctx); err != nil {
+		return fmt.Errorf("lock and load store %s: %w", storeID, err)
+	}
+	return nil
 }
 
 // Write is WriteStore without the store lock and without events, for a write outside any existing store.

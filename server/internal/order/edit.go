@@ -23,12 +23,10 @@ type editor struct {
 
 // editOrder locks the store, loads the order, applies edit, and saves and publishes the result.
 func (s *Service) editOrder(ctx context.Context, caller database.Caller, orderID uuid.UUID, edit func(e *editor) error) (api.Order, error) {
-	return database.WriteStore(ctx, s.Database, caller, func(tx *database.Tx) (api.Order, error) {
-		// The system reads the order, because the consequences of a picker's edit need its prices.
-		order, err := reader{queries: tx.AsSystem()}.loadRecord(ctx, orderID)
-		if err != nil {
-			return api.Order{}, err
-		}
+	order := &record{}
+	// The system reads the order, because the consequences of a picker's edit need its prices.
+	load := database.Load{Role: database.RoleSystem, Reads: newRecordReads(ctx, database.RoleSystem, orderID, order)}
+	return database.LoadAndWriteStore(ctx, s.Database, caller, load, func(tx *database.Tx) (api.Order, error) {
 		if caller.IsPicker() && !isAssignedPicker(order, caller) {
 			return api.Order{}, apperror.NewNotFound("order", orderID)
 		}

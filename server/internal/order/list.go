@@ -55,9 +55,9 @@ var tabDefinitions = map[api.OrderTab]tabDefinition{
 
 // GetOrder returns one order that the caller may see.
 func (s *Service) GetOrder(ctx context.Context, caller database.Caller, orderID uuid.UUID) (api.Order, error) {
-	order, err := s.newReader(caller).loadRecord(ctx, orderID)
-	if err != nil {
-		return api.Order{}, err
+	order := &record{}
+	if err := s.Database.ReadAll(ctx, caller, newRecordReads(ctx, caller.Role, orderID, order)...); err != nil {
+		return api.Order{}, fmt.Errorf("read order %s: %w", orderID, err)
 	}
 	return presentOrder(order, caller), nil
 }
@@ -74,8 +74,7 @@ func (s *Service) ListOrders(ctx context.Context, caller database.Caller, params
 	}
 	limit := paging.GetLimit(params.Limit, paging.DefaultLimit)
 
-	r := s.newReader(caller)
-	rows, err := r.listTab(ctx, params, pageQuery{caller.StoreID, cursor.Time, cursor.Number, limit + 1})
+	rows, err := listTab(ctx, s.Database.As(caller), params, pageQuery{caller.StoreID, cursor.Time, cursor.Number, limit + 1})
 	if err != nil {
 		return api.OrderPage{}, fmt.Errorf("list %s orders: %w", params.Tab, err)
 	}
@@ -85,7 +84,7 @@ func (s *Service) ListOrders(ctx context.Context, caller database.Caller, params
 	if err != nil {
 		return api.OrderPage{}, err
 	}
-	records, err := r.loadRecords(ctx, rows)
+	records, err := s.loadRecords(ctx, caller, rows)
 	if err != nil {
 		return api.OrderPage{}, err
 	}
@@ -97,39 +96,39 @@ func (s *Service) ListOrders(ctx context.Context, caller database.Caller, params
 	return page, nil
 }
 
-func (r reader) listTab(ctx context.Context, params api.ListOrdersParams, query pageQuery) ([]db.Order, error) {
+func listTab(ctx context.Context, queries *db.Queries, params api.ListOrdersParams, query pageQuery) ([]db.Order, error) {
 	switch params.Tab {
 	case api.OrderTabPending:
-		return r.queries.ListPendingOrders(ctx, db.ListPendingOrdersParams(query))
+		return queries.ListPendingOrders(ctx, db.ListPendingOrdersParams(query))
 	case api.OrderTabActive:
-		return r.queries.ListActiveOrders(ctx, db.ListActiveOrdersParams(query))
+		return queries.ListActiveOrders(ctx, db.ListActiveOrdersParams(query))
 	case api.OrderTabDispatched:
-		return r.queries.ListDispatchedOrders(ctx, db.ListDispatchedOrdersParams(query))
+		return queries.ListDispatchedOrders(ctx, db.ListDispatchedOrdersParams(query))
 	case api.OrderTabCancelled:
-		return r.queries.ListCancelledOrders(ctx, db.ListCancelledOrdersParams(query))
+		return queries.ListCancelledOrders(ctx, db.ListCancelledOrdersParams(query))
 	case api.OrderTabPreparing, api.OrderTabPacked:
-		return convertPickerOrders(r.queries.ListOpenPickerOrders(ctx, db.ListOpenPickerOrdersParams{
+		return convertPickerOrders(queries.ListOpenPickerOrders(ctx, db.ListOpenPickerOrdersParams{
 			Status: api.OrderStatus(params.Tab), CursorTime: query.CursorTime, CursorNumber: query.CursorNumber, RowLimit: query.RowLimit,
 		}))
 	case api.OrderTabCompleted:
-		return convertPickerOrders(r.queries.ListFinishedPickerOrders(ctx, db.ListFinishedPickerOrdersParams{
+		return convertPickerOrders(queries.ListFinishedPickerOrders(ctx, db.ListFinishedPickerOrdersParams{
 			CursorTime: query.CursorTime, CursorNumber: query.CursorNumber, RowLimit: query.RowLimit,
 		}))
 	default:
-		return r.listHistory(ctx, strings.TrimSpace(params.Search), query)
+		return listHistory(ctx, queries, strings.TrimSpace(params.Search), query)
 	}
 }
 
-func (r reader) listHistory(ctx context.Context, search string, query pageQuery) ([]db.Order, error) {
+func listHistory(ctx context.Context, queries *db.Queries, search string, query pageQuery) ([]db.Order, error) {
 	if search == "" {
-		return r.queries.ListOrderHistory(ctx, db.ListOrderHistoryParams{
+		return queries.ListOrderHistory(ctx, db.ListOrderHistoryParams{
 			StoreID: query.StoreID, CursorNumber: query.CursorNumber, RowLimit: query.RowLimit,
 		})
 	}
 	if number, err := strconv.ParseInt(strings.TrimPrefix(search, "#"), 10, 64); err == nil {
-		return r.queries.FindOrdersByNumber(ctx, db.FindOrdersByNumberParams{StoreID: query.StoreID, Number: number})
+		return queries.FindOrdersByNumber(ctx, db.FindOrdersByNumberParams{StoreID: query.StoreID, Number: number})
 	}
-	return r.queries.FindOrdersByCustomerName(ctx, db.FindOrdersByCustomerNameParams{
+	return queries.FindOrdersByCustomerName(ctx, db.FindOrdersByCustomerNameParams{
 		StoreID: query.StoreID, NamePrefix: search, CursorNumber: query.CursorNumber, RowLimit: query.RowLimit,
 	})
 }

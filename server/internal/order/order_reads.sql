@@ -43,7 +43,7 @@ SELECT * FROM orders WHERE id = $1;
 SELECT * FROM order_items WHERE order_id = ANY(@order_ids::uuid[]) ORDER BY order_id, line_index;
 
 -- name: ListOrderEvents :many
-SELECT * FROM order_events WHERE order_id = ANY(@order_ids::uuid[]) ORDER BY order_id, event_index;
+SELECT * FROM order_events WHERE order_id = ANY(@order_ids::uuid[]);
 
 -- name: ListExpiredOrders :many
 SELECT id, store_id FROM orders WHERE status = 'pending' AND accept_by <= @now;

@@ -19,4 +19,4 @@ SELECT * FROM picker_orders WHERE id = $1;
 SELECT * FROM picker_order_items WHERE order_id = ANY(@order_ids::uuid[]) ORDER BY order_id, line_index;
 
 -- name: ListPickerOrderEvents :many
-SELECT * FROM order_events WHERE order_id = ANY(@order_ids::uuid[]) ORDER BY order_id, event_index;
+SELECT * FROM order_events WHERE order_id = ANY(@order_ids::uuid[]);

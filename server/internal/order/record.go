@@ -1,8 +1,11 @@
 package order
 
 import (
+	"bytes"
+	"cmp"
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -18,57 +21,39 @@ type record struct {
 	events []db.OrderEvent
 }
 
-// reader loads records through the statements of one role. Row-level security hides other stores' orders.
-type reader struct {
-	queries  *db.Queries
-	isPicker bool
-}
-
-func (s *Service) newReader(caller database.Caller) reader {
-	return reader{queries: s.Database.As(caller), isPicker: caller.IsPicker()}
-}
-
-func (r reader) loadRecord(ctx context.Context, orderID uuid.UUID) (*record, error) {
-	row, err := r.getOrder(ctx, orderID)
-	if database.IsNoRows(err) {
-		return nil, apperror.NewNotFound("order", orderID)
+// newRecordReads returns the reads that fill order. Row-level security hides other stores' orders.
+func newRecordReads(ctx context.Context, role database.Role, orderID uuid.UUID, order *record) []database.Read {
+	readRow := func(queries *db.Queries) (err error) {
+		if order.Order, err = getOrderRow(ctx, queries, role, orderID); database.IsNoRows(err) {
+			return apperror.NewNotFound("order", orderID)
+		}
+		return err
 	}
-	if err != nil {
-		return nil, fmt.Errorf("read order %s: %w", orderID, err)
-	}
-	records, err := r.loadRecords(ctx, []db.Order{row})
-	if err != nil {
-		return nil, err
-	}
-	return &records[0], nil
+	orderIDs := []uuid.UUID{orderID}
+	return []database.Read{readRow, newItemsRead(ctx, role, orderIDs, &order.items), newEventsRead(ctx, role, orderIDs, &order.events)}
 }
 
 // loadRecords adds the items and events to rows.
-func (r reader) loadRecords(ctx context.Context, rows []db.Order) ([]record, error) {
+func (s *Service) loadRecords(ctx context.Context, caller database.Caller, rows []db.Order) ([]record, error) {
 	if len(rows) == 0 {
 		return nil, nil
 	}
-	records := make([]record, len(rows))
 	orderIDs := make([]uuid.UUID, len(rows))
-	recordsByID := make(map[uuid.UUID]*record, len(rows))
-	for index, row := range rows {
-		records[index].Order, orderIDs[index] = row, row.ID
-		recordsByID[row.ID] = &records[index]
+	for index := range rows {
+		orderIDs[index] = rows[index].ID
+	}
+	var items []db.OrderItem
+	var events []db.OrderEvent
+	err := s.Database.ReadAll(ctx, caller, newItemsRead(ctx, caller.Role, orderIDs, &items), newEventsRead(ctx, caller.Role, orderIDs, &events))
+	if err != nil {
+		return nil, fmt.Errorf("list order items and events: %w", err)
 	}
 
-	items, err := r.listItems(ctx, orderIDs)
-	if err != nil {
-		return nil, fmt.Errorf("list order items: %w", err)
-	}
-	for orderID, orderItems := range groupByOrder(items, func(item *db.OrderItem) uuid.UUID { return item.OrderID }) {
-		recordsByID[orderID].items = orderItems
-	}
-	events, err := r.listEvents(ctx, orderIDs)
-	if err != nil {
-		return nil, fmt.Errorf("list order events: %w", err)
-	}
-	for orderID, orderEvents := range groupByOrder(events, func(event *db.OrderEvent) uuid.UUID { return event.OrderID }) {
-		recordsByID[orderID].events = orderEvents
+	itemsByOrder := groupByOrder(items, func(item *db.OrderItem) uuid.UUID { return item.OrderID })
+	eventsByOrder := groupByOrder(events, func(event *db.OrderEvent) uuid.UUID { return event.OrderID })
+	records := make([]record, len(rows))
+	for index, row := range rows {
+		records[index] = record{Order: row, items: itemsByOrder[row.ID], events: eventsByOrder[row.ID]}
 	}
 	return records, nil
 }
@@ -86,29 +71,40 @@ func groupByOrder[Row any](rows []Row, getOrderID func(*Row) uuid.UUID) map[uuid
 	return groups
 }
 
-func (r reader) getOrder(ctx context.Context, orderID uuid.UUID) (db.Order, error) {
-	if !r.isPicker {
-		return r.queries.GetOrder(ctx, orderID)
+func getOrderRow(ctx context.Context, queries *db.Queries, role database.Role, orderID uuid.UUID) (db.Order, error) {
+	if role != database.RolePicker {
+		return queries.GetOrder(ctx, orderID)
 	}
-	row, err := r.queries.GetPickerOrder(ctx, orderID)
+	row, err := queries.GetPickerOrder(ctx, orderID)
 	return db.Order(row), err
 }
 
-func (r reader) listItems(ctx context.Context, orderIDs []uuid.UUID) ([]db.OrderItem, error) {
-	if !r.isPicker {
-		return r.queries.ListOrderItems(ctx, orderIDs)
+func newItemsRead(ctx context.Context, role database.Role, orderIDs []uuid.UUID, items *[]db.OrderItem) database.Read {
+	return func(queries *db.Queries) (err error) {
+		if role != database.RolePicker {
+			*items, err = queries.ListOrderItems(ctx, orderIDs)
+			return err
+		}
+		rows, err := queries.ListPickerOrderItems(ctx, orderIDs)
+		*items = make([]db.OrderItem, len(rows))
+		for index, row := range rows {
+			(*items)[index] = db.OrderItem(row)
+		}
+		return err
 	}
-	rows, err := r.queries.ListPickerOrderItems(ctx, orderIDs)
-	items := make([]db.OrderItem, len(rows))
-	for index, row := range rows {
-		items[index] = db.OrderItem(row)
-	}
-	return items, err
 }
 
-func (r reader) listEvents(ctx context.Context, orderIDs []uuid.UUID) ([]db.OrderEvent, error) {
-	if !r.isPicker {
-		return r.queries.ListOrderEvents(ctx, orderIDs)
+func newEventsRead(ctx context.Context, role database.Role, orderIDs []uuid.UUID, events *[]db.OrderEvent) database.Read {
+	return func(queries *db.Queries) (err error) {
+		if role == database.RolePicker {
+			*events, err = queries.ListPickerOrderEvents(ctx, orderIDs)
+		} else {
+			*events, err = queries.ListOrderEvents(ctx, orderIDs)
+		}
+		// No index has this order, and a sort in PostgreSQL costs several times as much.
+		slices.SortFunc(*events, func(first, second db.OrderEvent) int {
+			return cmp.Or(bytes.Compare(first.OrderID[:], second.OrderID[:]), cmp.Compare(first.EventIndex, second.EventIndex))
+		})
+		return err
 	}
-	return r.queries.ListPickerOrderEvents(ctx, orderIDs)
 }

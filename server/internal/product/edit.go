@@ -80,16 +80,15 @@ func (s *Service) DeleteProduct(ctx context.Context, caller database.Caller, pro
 func (s *Service) editProduct(
 	ctx context.Context, caller database.Caller, productID uuid.UUID, edit func(tx *database.Tx, product *db.Product) error,
 ) (api.Product, error) {
-	return database.WriteStore(ctx, s.Database, caller, func(tx *database.Tx) (api.Product, error) {
-		row, err := loadProduct(ctx, tx.AsCaller(), caller.StoreID, productID)
-		if err != nil {
-			return api.Product{}, err
-		}
-		product := row.Product
+	var product db.Product
+	load := database.Load{Role: caller.Role, Reads: []database.Read{newProductRead(ctx, caller.StoreID, productID, &product)}}
+	result, err := database.LoadAndWriteStore(ctx, s.Database, caller, load, func(tx *database.Tx) (api.Product, error) {
 		if err := edit(tx, &product); err != nil {
 			return api.Product{}, err
 		}
-		saved, err := tx.AsCaller().UpdateProduct(ctx, db.UpdateProductParams{
+		product.Revision, product.UpdatedAt = tx.Store.Revision, tx.Now
+		publishChange(tx)
+		return presentProduct(product, tx.Store.Currency), tx.QueueAsCaller().UpdateProduct(ctx, db.UpdateProductParams{
 			StoreID:       product.StoreID,
 			ID:            product.ID,
 			Name:          product.Name,
@@ -103,15 +102,14 @@ func (s *Service) editProduct(
 			Aisle:         product.Aisle,
 			PhotoID:       product.PhotoID,
 			DeletedAt:     product.DeletedAt,
-			Revision:      tx.Store.Revision,
-			UpdatedAt:     tx.Now,
+			Revision:      product.Revision,
+			UpdatedAt:     product.UpdatedAt,
 		})
-		if err != nil {
-			return api.Product{}, convertWriteError(err, product.Sku)
-		}
-		publishChange(tx)
-		return presentProduct(saved, tx.Store.Currency), nil
 	})
+	if err != nil {
+		return api.Product{}, convertWriteError(err, product.Sku)
+	}
+	return result, nil
 }
 
 func applyText(field, value *string) {

@@ -4,9 +4,10 @@ VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
 RETURNING *;
 
 -- name: GetProduct :one
-SELECT sqlc.embed(products), stores.currency
-FROM products JOIN stores ON stores.id = products.store_id
-WHERE products.store_id = $1 AND products.id = $2 AND products.deleted_at IS NULL;
+SELECT * FROM products WHERE store_id = $1 AND id = $2 AND deleted_at IS NULL;
+
+-- name: GetStoreCurrency :one
+SELECT currency FROM stores WHERE id = $1;
 
 -- name: ListCatalogProducts :many
 SELECT * FROM products
@@ -21,8 +22,7 @@ SELECT * FROM products
 WHERE store_id = @store_id AND (revision, id) > (@after_revision::bigint, @after_id::uuid)
 ORDER BY revision, id LIMIT @row_limit;
 
--- name: UpdateProduct :one
+-- name: UpdateProduct :exec
 UPDATE products SET name = $3, sku = $4, price_minor = $5, stock_count = $6, enabled = $7, disabled_until = $8,
     category = $9, barcode = $10, aisle = $11, photo_id = $12, deleted_at = $13, revision = $14, updated_at = $15
-WHERE store_id = $1 AND id = $2
-RETURNING *;
+WHERE store_id = $1 AND id = $2;

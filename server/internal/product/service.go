@@ -35,8 +35,16 @@ func NewService(dependencies service.Dependencies) *Service {
 
 // GetProduct returns one product of the caller's store.
 func (s *Service) GetProduct(ctx context.Context, caller database.Caller, productID uuid.UUID) (api.Product, error) {
-	row, err := loadProduct(ctx, s.Database.As(caller), caller.StoreID, productID)
-	return presentProduct(row.Product, row.Currency), err
+	var product db.Product
+	var currencyCode string
+	readCurrency := func(queries *db.Queries) (err error) {
+		currencyCode, err = queries.GetStoreCurrency(ctx, caller.StoreID)
+		return err
+	}
+	if err := s.Database.ReadAll(ctx, caller, newProductRead(ctx, caller.StoreID, productID, &product), readCurrency); err != nil {
+		return api.Product{}, fmt.Errorf("read product %s: %w", productID, err)
+	}
+	return presentProduct(product, currencyCode), nil
 }
 
 // ListCatalog returns one page of the store's products.
@@ -63,15 +71,13 @@ func (s *Service) ListCatalog(ctx context.Context, caller database.Caller, param
 	return page, err
 }
 
-func loadProduct(ctx context.Context, queries *db.Queries, storeID, productID uuid.UUID) (db.GetProductRow, error) {
-	row, err := queries.GetProduct(ctx, db.GetProductParams{StoreID: storeID, ID: productID})
-	if database.IsNoRows(err) {
-		return row, apperror.NewNotFound("product", productID)
+func newProductRead(ctx context.Context, storeID, productID uuid.UUID, product *db.Product) database.Read {
+	return func(queries *db.Queries) (err error) {
+		if *product, err = queries.GetProduct(ctx, db.GetProductParams{StoreID: storeID, ID: productID}); database.IsNoRows(err) {
+			return apperror.NewNotFound("product", productID)
+		}
+		return err
 	}
-	if err != nil {
-		return row, fmt.Errorf("read product %s: %w", productID, err)
-	}
-	return row, nil
 }
 
 func presentProduct(product db.Product, currencyCode string) api.Product {
