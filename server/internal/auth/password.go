@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
 	"golang.org/x/crypto/bcrypt"
 
 	"pickbay/server/api"
@@ -39,10 +40,12 @@ func (s *Service) ChangePassword(ctx context.Context, caller database.Caller, ch
 	caller.Idempotency = nil // A stored key would keep a fast hash of both passwords.
 	_, err = database.WriteStore(ctx, s.Database, caller, func(tx *database.Tx) (any, error) {
 		// A reset or a deactivation may have ended the session while the passwords were hashed.
-		if _, err := tx.AsSystem().GetSessionCaller(ctx, caller.SessionID); database.IsNoRows(err) {
-			return nil, ErrUnauthenticated
-		} else if err != nil {
+		callers, err := tx.AsSystem().ListSessionCallers(ctx, []uuid.UUID{caller.SessionID})
+		if err != nil {
 			return nil, fmt.Errorf("read session: %w", err)
+		}
+		if len(callers) == 0 {
+			return nil, ErrUnauthenticated
 		}
 		return nil, replacePassword(ctx, tx, account, hash)
 	})

@@ -15,6 +15,7 @@ const cleanupInterval = 10 * time.Minute
 // Service manages accounts, passwords and sessions.
 type Service struct {
 	service.Dependencies
+	sessionLoader *sessionLoader
 	// getDummyHash supplies the hash that is compared when an account has none, so that timing reveals no address.
 	getDummyHash func() (string, error)
 }
@@ -22,6 +23,7 @@ type Service struct {
 // NewService returns the auth service.
 func NewService(dependencies service.Dependencies) *Service {
 	s := &Service{Dependencies: dependencies}
+	s.sessionLoader = newSessionLoader(s.Database.AsSystem().ListSessionCallers)
 	s.getDummyHash = sync.OnceValues(func() (string, error) { return s.HashPassword("dummy") })
 	s.Outbox.RegisterKind(linkMailKind, s.composeLinkMail)
 	s.Tasks.RegisterPeriodicJob("delete expired sessions, links and attempts", cleanupInterval, s.deleteExpiredRows)

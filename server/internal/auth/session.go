@@ -19,10 +19,7 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (databas
 	if err != nil {
 		return database.Caller{}, err
 	}
-	row, err := s.Database.AsSystem().GetSessionCaller(ctx, claims.SessionID)
-	if database.IsNoRows(err) {
-		return database.Caller{}, ErrUnauthenticated
-	}
+	row, err := s.sessionLoader.loadSession(ctx, claims.SessionID)
 	if err != nil {
 		return database.Caller{}, fmt.Errorf("read session: %w", err)
 	}

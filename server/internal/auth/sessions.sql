@@ -8,12 +8,16 @@ SELECT @id, accounts.id, @expires_at FROM accounts
 WHERE accounts.id = @account_id AND status = 'active' AND password_hash = @password_hash
 FOR SHARE;
 
--- name: GetSessionCaller :one
-SELECT accounts.id AS account_id, accounts.store_id, accounts.role, team_members.id AS member_id
-FROM sessions
-JOIN accounts ON accounts.id = sessions.account_id
-LEFT JOIN team_members ON team_members.account_id = accounts.id
-WHERE sessions.id = $1 AND accounts.status = 'active';
+-- name: ListSessionCallers :many
+-- LIMIT keeps the subquery an index lookup for each ID. A plain join would scan tables of a few thousand rows whole.
+SELECT callers.* FROM unnest(@session_ids::uuid[]) AS requested (id), LATERAL (
+    SELECT sessions.id AS session_id, accounts.id AS account_id, accounts.store_id, accounts.role, team_members.id AS member_id
+    FROM sessions
+    JOIN accounts ON accounts.id = sessions.account_id
+    LEFT JOIN team_members ON team_members.account_id = accounts.id
+    WHERE sessions.id = requested.id AND accounts.status = 'active'
+    LIMIT 1
+) AS callers;
 
 -- name: GetSessionAccount :one
 SELECT sqlc.embed(accounts), sessions.push_token, stores.name AS store_name, stores.timezone, stores.currency
