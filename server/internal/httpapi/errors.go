@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"net"
 	"net/http"
 	"regexp"
 	"runtime/debug"
@@ -37,7 +38,7 @@ func respondWithError(c *gin.Context, err error) {
 		status = statusByKind[appError.Kind]
 		body.Code, body.Message, body.Params = appError.Code, appError.Message, appError.Params
 		body.FieldErrors = append(body.FieldErrors, appError.FieldErrors...)
-	} else if database.IsUnavailable(err) {
+	} else if isDependencyUnavailable(err) {
 		status, body.Code = http.StatusServiceUnavailable, "unavailable"
 	}
 	if status >= http.StatusInternalServerError {
@@ -48,6 +49,12 @@ func respondWithError(c *gin.Context, err error) {
 		return
 	}
 	c.AbortWithStatusJSON(status, body)
+}
+
+// isDependencyUnavailable reports whether PostgreSQL or the object store is unreachable, or did not answer in time.
+func isDependencyUnavailable(err error) bool {
+	_, isNetworkError := errors.AsType[net.Error](err)
+	return isNetworkError || database.IsUnavailable(err)
 }
 
 func respondToUndecodableRequest(c *gin.Context, err error) {

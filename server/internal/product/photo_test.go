@@ -7,6 +7,7 @@ import (
 	"image/png"
 	"mime/multipart"
 	"net/http"
+	"net/http/httptest"
 	"testing"
 	"time"
 
@@ -17,6 +18,7 @@ import (
 	"pickbay/server/api"
 	"pickbay/server/dev/fixture"
 	"pickbay/server/internal/apitest"
+	"pickbay/server/internal/config"
 )
 
 func (s testStore) uploadPhoto(t *testing.T, productID uuid.UUID, content []byte) apitest.Response {
@@ -31,12 +33,17 @@ func (s testStore) uploadPhoto(t *testing.T, productID uuid.UUID, content []byte
 	return s.AsRetailer.SendBytes(http.MethodPut, formatProductPath(productID)+"/photo", form.FormDataContentType(), body.Bytes())
 }
 
-// setPhoto gives the product a 400 × 200 photo, and returns the photo's path.
-func (s testStore) setPhoto(t *testing.T, productID uuid.UUID) string {
+func encodeBlankPNG(t *testing.T) []byte {
 	t.Helper()
 	var content bytes.Buffer
 	require.NoError(t, png.Encode(&content, image.NewGray(image.Rect(0, 0, 400, 200))))
-	return "/photos/" + apitest.Decode[api.Product](s.uploadPhoto(t, productID, content.Bytes())).PhotoID.String()
+	return content.Bytes()
+}
+
+// setPhoto gives the product a 400 × 200 photo, and returns the photo's path.
+func (s testStore) setPhoto(t *testing.T, productID uuid.UUID) string {
+	t.Helper()
+	return "/photos/" + apitest.Decode[api.Product](s.uploadPhoto(t, productID, encodeBlankPNG(t))).PhotoID.String()
 }
 
 func (s testStore) getAnonymously(path string) apitest.Response {
@@ -138,4 +145,16 @@ func TestOrderKeepsThePhotoOfItsSubstitute(t *testing.T) {
 	store.server.AdvanceClock(24 * time.Hour)
 
 	store.getAnonymously(path).RequireSuccess()
+}
+
+func TestPhotoUploadIsUnavailableWhileTheObjectStoreIsDown(t *testing.T) {
+	t.Parallel()
+	objectStore := httptest.NewServer(http.HandlerFunc(func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) }))
+	t.Cleanup(objectStore.Close)
+	server := apitest.StartServer(t, func(settings *config.Config) { settings.Objects.URL.Host = objectStore.Listener.Addr().String() })
+	store := testStore{Store: server.CreateStore(fixture.Options{}), server: server}
+
+	response := store.uploadPhoto(t, store.createProduct(1), encodeBlankPNG(t))
+
+	response.RequireError(http.StatusServiceUnavailable, "unavailable")
 }
