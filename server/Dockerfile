@@ -7,7 +7,7 @@ RUN CGO_ENABLED=0 go build -trimpath -ldflags=-s -o /pickbay ./cmd/pickbay
 
 FROM gcr.io/distroless/static-debian12:nonroot
 COPY --from=build /pickbay /pickbay
-ENV METRICS_ADDRESS=:9090 GOGC=200 GOMEMLIMIT=256MiB
+ENV METRICS_ADDRESS=:9090
 EXPOSE 8080 9090
 ENTRYPOINT ["/pickbay"]
 CMD ["serve"]

@@ -37,6 +37,7 @@ func newServeCommand() *cobra.Command {
 			defer metricsServer.Close()
 			go func() { _ = metricsServer.Serve(metricsListener) }()
 
+			configureGarbageCollector()
 			instance.Logger.Info("listening", "address", listener.Addr().String())
 			return instance.Serve(ctx, listener)
 		},

@@ -64,8 +64,7 @@ func (c *Cluster) StartInstance(ctx context.Context) (*Process, error) {
 		LogPath: filepath.Join(c.Directory, "server-"+port+".log"),
 		newCommand: func() *exec.Cmd {
 			command := exec.Command(c.getBinaryPath(), "serve")
-			// The garbage collector's settings are the Dockerfile's.
-			command.Env = []string{"LISTEN_ADDRESS=" + address, "METRICS_ADDRESS=" + metricsAddress, "GOGC=200", "GOMEMLIMIT=256MiB"}
+			command.Env = []string{"LISTEN_ADDRESS=" + address, "METRICS_ADDRESS=" + metricsAddress}
 			for name, value := range c.environment {
 				command.Env = append(command.Env, name+"="+value)
 			}
