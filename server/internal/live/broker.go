@@ -14,6 +14,8 @@ import (
 const (
 	outboxSize     = 4096
 	publishTimeout = time.Second
+	// publishInterval makes the messages of a busy instance share round trips. An isolated message is not delayed.
+	publishInterval = 2 * time.Millisecond
 )
 
 type envelope struct {
@@ -84,6 +86,7 @@ func (b *Broker) sendMessages(ctx context.Context) {
 			if err := b.publishBatch(ctx, messages); err != nil && ctx.Err() == nil {
 				b.logger.Warn("publish to Redis failed", "message_count", len(messages), "error", err)
 			}
+			time.Sleep(publishInterval)
 		}
 	}
 }
