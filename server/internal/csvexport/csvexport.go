@@ -5,6 +5,9 @@ import (
 	"encoding/csv"
 	"io"
 	"regexp"
+	"strings"
+	"unicode"
+	"unicode/utf8"
 )
 
 // byteOrderMark makes Excel read the file as UTF-8.
@@ -24,6 +27,10 @@ var (
 
 // EscapeText puts an apostrophe before whatever a spreadsheet could evaluate as a formula.
 func EscapeText(text string) string {
+	// Most cells are plain words or numbers, for which the search would dominate an export's time.
+	if first, _ := utf8.DecodeRuneInString(text); (unicode.IsLetter(first) || unicode.IsDigit(first)) && !strings.Contains(text, ";") {
+		return text
+	}
 	return unescapedFormula.ReplaceAllString(text, "${1}'${2}")
 }
 
