@@ -1,7 +1,6 @@
 package cluster
 
 import (
-	"bufio"
 	"bytes"
 	"cmp"
 	"context"
@@ -12,6 +11,7 @@ import (
 	"net/http"
 
 	"pickbay/server/api"
+	"pickbay/server/dev/eventstream"
 	"pickbay/server/dev/fixture"
 )
 
@@ -80,14 +80,7 @@ func (c Client) ReadStream(ctx context.Context, handle func(event api.StreamEven
 		return err
 	}
 	defer body.Close()
-	scanner := bufio.NewScanner(body)
-	for scanner.Scan() {
-		var event api.StreamEvent
-		if data, ok := bytes.CutPrefix(scanner.Bytes(), []byte("data: ")); ok && json.Unmarshal(data, &event) == nil {
-			handle(event)
-		}
-	}
-	return scanner.Err()
+	return eventstream.ReadEvents(body, handle)
 }
 
 func (c Client) openResponse(ctx context.Context, request Request) (io.ReadCloser, error) {

@@ -8,6 +8,7 @@ import (
 	"mime/multipart"
 	"net"
 	"net/mail"
+	"regexp"
 	"strings"
 	"sync"
 
@@ -21,6 +22,16 @@ type Mail struct {
 	Subject string `json:"subject"`
 	Text    string `json:"text"`
 	HTML    string `json:"html"`
+}
+
+var linkTokenPattern = regexp.MustCompile(`#token=(\w+)`)
+
+// GetLinkToken returns the token of the mail's invite or reset link, or "" if it has none.
+func (m Mail) GetLinkToken() string {
+	if match := linkTokenPattern.FindStringSubmatch(m.Text); match != nil {
+		return match[1]
+	}
+	return ""
 }
 
 // Mailbox keeps every message that its SMTP server receives.

@@ -1,7 +1,6 @@
 package apitest
 
 import (
-	"regexp"
 	"time"
 
 	"github.com/stretchr/testify/require"
@@ -14,8 +13,6 @@ const (
 	mailTimeout      = 20 * time.Second
 	mailPollInterval = 10 * time.Millisecond
 )
-
-var linkTokenPattern = regexp.MustCompile(`#token=(\w+)`)
 
 // WaitForMail waits until the outbox is empty, and returns all mail that address has received, oldest first.
 func (s *Server) WaitForMail(address string) []standin.Mail {
@@ -36,9 +33,9 @@ func (s *Server) WaitForLinkToken(address string) string {
 	s.t.Helper()
 	messages := s.WaitForMail(address)
 	require.NotEmpty(s.t, messages, "%s has received no mail", address)
-	match := linkTokenPattern.FindStringSubmatch(messages[len(messages)-1].Text)
-	require.NotNil(s.t, match, "the latest mail to %s has no link", address)
-	return match[1]
+	token := messages[len(messages)-1].GetLinkToken()
+	require.NotEmpty(s.t, token, "the latest mail to %s has no link", address)
+	return token
 }
 
 // RedeemLink sets password through the link of token.

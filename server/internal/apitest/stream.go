@@ -1,16 +1,14 @@
 package apitest
 
 import (
-	"bufio"
-	"encoding/json"
 	"net/http"
-	"strings"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/require"
 
 	"pickbay/server/api"
+	"pickbay/server/dev/eventstream"
 )
 
 const streamReadTimeout = 20 * time.Second
@@ -33,12 +31,7 @@ func (c *Client) OpenStream() *Stream {
 	go func() {
 		defer response.Body.Close()
 		defer close(stream.events)
-		for scanner := bufio.NewScanner(response.Body); scanner.Scan(); {
-			var event api.StreamEvent
-			if data, ok := strings.CutPrefix(scanner.Text(), "data: "); ok && json.Unmarshal([]byte(data), &event) == nil {
-				stream.events <- event
-			}
-		}
+		_ = eventstream.ReadEvents(response.Body, func(event api.StreamEvent) { stream.events <- event })
 	}()
 	stream.ReadUntil(api.StreamEventTypePing)
 	return stream
