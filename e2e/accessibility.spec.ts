@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { chooseFile, confirmImport, IMPORT_PATH } from './support/importFile';
-import { createGroceryOrder, getButton } from './support/picking';
+import { createGroceryOrder } from './support/picking';
 
 const IMPORT_FILE = `Name,SKU,Price,Stock\n${[1, 2, 3, 4, 5, 6, 7]
   .map(index => `Tea ${index},900${index},2.40,36\n`)

@@ -1,11 +1,11 @@
 import {
   expectNotifications,
-  expectRinging,
-  getOrderCard,
+  expectAlertPlaying,
   relaunchApp,
   setVisibility,
 } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton, getOrderCard } from './support/locators';
 
 test('the alert rings until no order is pending, whichever device answers', async ({
   backend,
@@ -18,14 +18,12 @@ test('the alert rings until no order is pending, whichever device answers', asyn
   ];
   const page = await openApp(store.retailer, 'retailer', '/orders');
 
-  await getOrderCard(page, firstOrder.number)
-    .getByRole('button', { name: 'Accept', exact: true })
-    .click();
+  await getButton(getOrderCard(page, firstOrder.number), 'Accept').click();
   await expect(getOrderCard(page, firstOrder.number)).toHaveCount(0);
-  await expectRinging(page, true);
+  await expectAlertPlaying(page, true);
 
   await backend.advanceOrder(store, secondOrder, 'accepted');
-  await expectRinging(page, false);
+  await expectAlertPlaying(page, false);
 });
 
 test('the banner accepts a new order from another screen', async ({
@@ -54,7 +52,7 @@ test('a notification disappears when another device answers its order', async ({
   await setVisibility(page, 'hidden');
   const order = await backend.placeOrder(store);
   await expectNotifications(page, ['New order #1001']);
-  await expectRinging(page, true);
+  await expectAlertPlaying(page, true);
 
   await backend.advanceOrder(store, order, 'accepted');
 
@@ -91,11 +89,7 @@ test('a picker is told when the order in hand is cancelled, and cannot tick on',
   store,
   openApp,
 }) => {
-  const order = await backend.advanceOrder(
-    store,
-    await backend.placeOrder(store),
-    'preparing',
-  );
+  const order = await backend.createOrder(store, 'preparing');
   const page = await openApp(store.picker, 'picker', `/orders/${order.id}`);
   await relaunchApp(page);
   await expect(page.getByRole('checkbox', { disabled: false })).toHaveCount(2);
@@ -116,11 +110,7 @@ test('a picker hears of an assignment, and can open it', async ({
   const page = await openApp(store.picker, 'picker', '/queue');
   await relaunchApp(page);
   await setVisibility(page, 'hidden');
-  await backend.advanceOrder(
-    store,
-    await backend.placeOrder(store),
-    'preparing',
-  );
+  await backend.createOrder(store, 'preparing');
   await expectNotifications(page, ['Order #1001 is yours']);
 
   await page.evaluate(() => {
@@ -184,7 +174,7 @@ test('after store A signs out and store B signs in, nothing of A rings or shows'
   const otherStore = await backend.createStore({ name: 'Harbour Grocer' });
   await backend.placeOrder(store, { customerFirstName: 'Zelda' });
   const page = await openApp(store.retailer, 'retailer', '/help');
-  await expectRinging(page, true);
+  await expectAlertPlaying(page, true);
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('button', { name: 'Sign out' }).last().click();
   await page
@@ -196,7 +186,7 @@ test('after store A signs out and store B signs in, nothing of A rings or shows'
   const tokenResponse = page.waitForResponse('**/api/me');
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   await tokenResponse;
-  await expectRinging(page, false);
+  await expectAlertPlaying(page, false);
   await setVisibility(page, 'hidden');
 
   await backend.placeOrder(store, { customerFirstName: 'Zelda' });

@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 import {
   expectNotifications,
-  expectRinging,
-  getOrderCard,
+  expectAlertPlaying,
   relaunchApp,
   setVisibility,
   STREAM_REQUESTS,
 } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getButton, getOrderCard, getVisibleText } from './support/locators';
 
 function getConnectionBadge(page: Page, label: 'Live' | 'Reconnecting') {
   return page.getByText(label, { exact: true }).filter({ visible: true });
@@ -44,9 +44,8 @@ test('check 2: a new order shows a notification while the app is in the backgrou
 test('while the stream is down, polling shows a new order and notifies of it', async ({
   backend,
   store,
-  openApp,
+  emptyOrderList: page,
 }) => {
-  const page = await openApp(store.retailer, 'retailer', '/orders');
   await page.route(STREAM_REQUESTS, route => route.abort());
   await relaunchApp(page);
   await expect(getConnectionBadge(page, 'Reconnecting')).toBeVisible();
@@ -61,11 +60,8 @@ test('while the stream is down, polling shows a new order and notifies of it', a
 test('a cancellation and a placement during an outage are each right once afterwards', async ({
   backend,
   store,
-  openApp,
+  pendingOrderList: { page, order: cancelledOrder },
 }) => {
-  const cancelledOrder = await backend.placeOrder(store);
-  const page = await openApp(store.retailer, 'retailer', '/orders');
-  await expect(getOrderCard(page, cancelledOrder.number)).toBeVisible();
   await page.context().setOffline(true);
   await backend.advanceOrder(store, cancelledOrder, 'cancelled');
   const placedOrder = await backend.placeOrder(store);
@@ -80,38 +76,31 @@ test('a cancellation and a placement during an outage are each right once afterw
 test('a stream that stays silent gives way to polling, and the new order rings', async ({
   backend,
   store,
-  openApp,
+  emptyOrderList: page,
 }) => {
-  const page = await openApp(store.retailer, 'retailer', '/orders');
   await page.route(STREAM_REQUESTS, () => undefined);
   await page.reload();
-  await expect(
-    page.getByText('No orders here yet').filter({ visible: true }),
-  ).toBeVisible();
+  await expect(getVisibleText(page, 'No orders here yet')).toBeVisible();
 
   const order = await backend.placeOrder(store);
 
   await expect(getOrderCard(page, order.number)).toBeVisible({
     timeout: 30_000,
   });
-  await expectRinging(page, true);
+  await expectAlertPlaying(page, true);
 });
 
 test('accepting an order that another device rejected says so, and refreshes', async ({
   backend,
   store,
-  openApp,
+  pendingOrderList: { page, order },
 }) => {
-  const order = await backend.placeOrder(store);
-  const page = await openApp(store.retailer, 'retailer', '/orders');
   await page.route('**/transition', async route => {
     await backend.advanceOrder(store, order, 'cancelled');
     await route.continue();
   });
 
-  await getOrderCard(page, order.number)
-    .getByRole('button', { name: 'Accept', exact: true })
-    .click();
+  await getButton(getOrderCard(page, order.number), 'Accept').click();
 
   await expect(page.getByText('Order updated elsewhere')).toBeVisible();
   await expect(getOrderCard(page, order.number)).toHaveCount(0);
@@ -120,9 +109,8 @@ test('accepting an order that another device rejected says so, and refreshes', a
 test('requests and the stream that get 401 together share one refresh', async ({
   backend,
   store,
-  openApp,
+  emptyOrderList: page,
 }) => {
-  const page = await openApp(store.retailer, 'retailer', '/orders');
   await expect(getConnectionBadge(page, 'Live')).toBeVisible();
   await page.goto('about:blank');
   await backend.advanceClock(16 * 60);

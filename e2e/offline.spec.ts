@@ -1,17 +1,16 @@
-import { API_REQUESTS, getOfflineBanner, getOrderCard } from './support/device';
+import { API_REQUESTS } from './support/device';
 import { expect, test } from './support/fixtures';
+import {
+  getButton,
+  getOfflineBanner,
+  getOrderCard,
+  getVisibleText,
+} from './support/locators';
 
 test('check 10: airplane mode shows the banner, keeps the list and disables Accept', async ({
-  backend,
-  store,
-  openApp,
+  pendingOrderList: { page, order },
 }) => {
-  const order = await backend.placeOrder(store);
-  const page = await openApp(store.retailer, 'retailer', '/orders');
-  const acceptButton = getOrderCard(page, order.number).getByRole('button', {
-    name: 'Accept',
-    exact: true,
-  });
+  const acceptButton = getButton(getOrderCard(page, order.number), 'Accept');
   await expect(acceptButton).toBeEnabled();
 
   await page.context().setOffline(true);
@@ -24,9 +23,8 @@ test('check 10: airplane mode shows the banner, keeps the list and disables Acce
 test('an order placed while offline appears when the network returns', async ({
   backend,
   store,
-  openApp,
+  emptyOrderList: page,
 }) => {
-  const page = await openApp(store.retailer, 'retailer', '/orders');
   await expect(page.getByText('Live', { exact: true })).toBeVisible();
   await page.context().setOffline(true);
   await expect(getOfflineBanner(page)).toBeVisible();
@@ -39,35 +37,20 @@ test('an order placed while offline appears when the network returns', async ({
 });
 
 test('a cold start with an unreachable server shows the cached list read-only', async ({
-  backend,
-  store,
-  openApp,
+  pendingOrderList: { page, order },
 }) => {
-  const order = await backend.placeOrder(store);
-  const page = await openApp(store.retailer, 'retailer', '/orders');
-  await expect(getOrderCard(page, order.number)).toBeVisible();
-
   await page.route(API_REQUESTS, route => route.abort());
   await page.reload();
 
   await expect(getOfflineBanner(page)).toBeVisible();
   await expect(
-    getOrderCard(page, order.number).getByRole('button', {
-      name: 'Accept',
-      exact: true,
-    }),
+    getButton(getOrderCard(page, order.number), 'Accept'),
   ).toBeDisabled();
 });
 
 test('the cached list shows on launch before the server has answered', async ({
-  backend,
-  store,
-  openApp,
+  pendingOrderList: { page, order },
 }) => {
-  const order = await backend.placeOrder(store);
-  const page = await openApp(store.retailer, 'retailer', '/orders');
-  await expect(getOrderCard(page, order.number)).toBeVisible();
-
   await page.route(API_REQUESTS, () => undefined);
   await page.reload();
 
@@ -79,11 +62,7 @@ test('an open order can be read after a cold start with no network', async ({
   store,
   openApp,
 }) => {
-  const order = await backend.advanceOrder(
-    store,
-    await backend.placeOrder(store),
-    'preparing',
-  );
+  const order = await backend.createOrder(store, 'preparing');
   const page = await openApp(store.retailer, 'retailer');
   await page.waitForFunction(() =>
     Object.keys(localStorage).some(key => key.includes('"active"')),
@@ -93,19 +72,15 @@ test('an open order can be read after a cold start with no network', async ({
   await page.goto(`/orders/${order.id}`);
 
   await expect(getOfflineBanner(page)).toBeVisible();
-  await expect(
-    page.getByText(store.products[0]!.name).filter({ visible: true }),
-  ).toBeVisible();
+  await expect(getVisibleText(page, 'Whole milk')).toBeVisible();
 });
 
-test('a slow server shows Retry after 15 s', async ({ store, openApp }) => {
-  const page = await openApp(store.retailer, 'retailer', '/orders');
+test('a slow server shows Retry after 15 s', async ({
+  emptyOrderList: page,
+}) => {
   await page.route('**/api/orders?tab=cancelled*', () => undefined);
 
-  await page
-    .getByText('Cancelled', { exact: true })
-    .filter({ visible: true })
-    .click();
+  await page.getByRole('tab', { name: 'Cancelled' }).click();
 
   await expect(
     page.getByRole('progressbar', { name: 'Loading' }),

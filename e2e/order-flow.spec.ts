@@ -1,12 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Order } from '../src/shared/api/schema.generated';
 import { expect, test } from './support/fixtures';
-
-const getButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
-
-const getVisibleText = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true }).first();
+import { getButton, getVisibleText } from './support/locators';
 
 async function assignMember(
   page: Page,
@@ -44,8 +39,8 @@ test('a delivery goes from the marketplace to the door', async ({
   backend,
   store,
   openApp,
+  emptyOrderList: retailerPage,
 }) => {
-  const retailerPage = await openApp(store.retailer, 'retailer', '/orders');
   const pickerPage = await openApp(store.picker, 'picker', '/queue');
   await backend.placeOrder(store);
 
@@ -64,8 +59,8 @@ test('a pickup goes from the marketplace to the counter', async ({
   backend,
   store,
   openApp,
+  emptyOrderList: retailerPage,
 }) => {
-  const retailerPage = await openApp(store.retailer, 'retailer', '/orders');
   const pickerPage = await openApp(store.picker, 'picker', '/queue');
   await backend.placeOrder(store, { fulfilment: 'pickup' });
 
@@ -105,11 +100,7 @@ test('check 4: assign picker, the order becomes preparing and appears in the pic
   store,
   openApp,
 }) => {
-  const { id } = await backend.advanceOrder(
-    store,
-    await backend.placeOrder(store),
-    'accepted',
-  );
+  const { id } = await backend.createOrder(store, 'accepted');
   const retailerPage = await openApp(
     store.retailer,
     'retailer',
@@ -131,11 +122,7 @@ test.describe('check 5: packed guard', () => {
   let page: Page;
 
   test.beforeEach(async ({ backend, store, openApp }) => {
-    const { id } = await backend.advanceOrder(
-      store,
-      await backend.placeOrder(store),
-      'preparing',
-    );
+    const { id } = await backend.createOrder(store, 'preparing');
     page = await openApp(store.picker, 'picker', `/orders/${id}`);
     await page.getByRole('checkbox', { name: 'Whole milk' }).click();
     await expect(
@@ -164,13 +151,8 @@ test.describe('check 5: packed guard', () => {
 });
 
 test('a rejected order is listed under Cancelled with its reason', async ({
-  backend,
-  store,
-  openApp,
+  pendingOrderList: { page },
 }) => {
-  await backend.placeOrder(store);
-  const page = await openApp(store.retailer, 'retailer', '/orders');
-
   await getButton(page, 'Reject').click();
   await page.getByRole('radio', { name: 'Out of stock' }).click();
   await page.getByLabel('In your own words').fill('No bread today');

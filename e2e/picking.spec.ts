@@ -1,11 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import {
-  createGroceryOrder,
-  getButton,
-  missOrders,
-  scanCode,
-} from './support/picking';
+import { getButton } from './support/locators';
+import { createGroceryOrder, missOrders, scanCode } from './support/picking';
 
 const ITEM_REQUESTS = '**/items/*';
 

@@ -1,17 +1,15 @@
 import type { Page } from '@playwright/test';
+import { NARROW_TABLET, TABLET } from './support/displays';
 import { expect, test } from './support/fixtures';
-import { createGroceryOrder, getButton, scanCode } from './support/picking';
+import { getButton, getOrderCard } from './support/locators';
+import { createGroceryOrder, scanCode } from './support/picking';
 
-const LANDSCAPE = { width: 1024, height: 768 };
-const PORTRAIT = { width: 680, height: 1024 };
-const NARROW = { width: 679, height: 1024 };
+const WIDEST_PHONE = { width: 679, height: 1024 };
 const SELECTION_RING = /0px 0px 0px 3px/;
 
-test.use({ viewport: LANDSCAPE });
+test.use({ viewport: TABLET });
 
 const getDetailPane = (page: Page) => page.getByTestId('detail-pane');
-const getListItem = (page: Page, orderNumber = '1001') =>
-  page.getByTestId(`order-${orderNumber}`).filter({ visible: true });
 const getOrderHeading = (page: Page, orderNumber = '1001') =>
   getDetailPane(page).getByRole('heading', { name: `Order #${orderNumber}` });
 const selectOrder = (page: Page, orderNumber = '1001') =>
@@ -31,11 +29,11 @@ test('the selected order is marked in the list and shown beside it', async ({
   await selectOrder(page, '1002');
 
   await expect(getOrderHeading(page, '1002')).toBeVisible();
-  await expect(getListItem(page, '1002')).toHaveCSS(
+  await expect(getOrderCard(page, '1002')).toHaveCSS(
     'box-shadow',
     SELECTION_RING,
   );
-  await expect(getListItem(page, '1001')).not.toHaveCSS(
+  await expect(getOrderCard(page, '1001')).not.toHaveCSS(
     'box-shadow',
     SELECTION_RING,
   );
@@ -119,39 +117,35 @@ test('rotating and resizing keep the selection and its scan counts', async ({
   await expect(page.getByRole('textbox')).toBeFocused();
   await scanCode(page, store.products[2].sku);
 
-  for (const viewport of [PORTRAIT, NARROW, LANDSCAPE]) {
+  for (const viewport of [NARROW_TABLET, WIDEST_PHONE, TABLET]) {
     await page.setViewportSize(viewport);
-    await expect(getListItem(page)).toHaveCount(viewport === NARROW ? 0 : 1);
+    await expect(getOrderCard(page, '1001')).toHaveCount(
+      viewport === WIDEST_PHONE ? 0 : 1,
+    );
     await expect(getOrderHeading(page)).toBeVisible();
     await expect(getDetailPane(page)).toContainText('1 of 6');
   }
 });
 
 test('Back returns to the list when the window has become too narrow for both', async ({
-  backend,
-  store,
-  openApp,
+  pendingOrderList: { page },
 }) => {
-  await backend.placeOrder(store);
-  const page = await openApp(store.retailer, 'retailer', '/orders');
   await selectOrder(page);
-  await page.setViewportSize(NARROW);
+  await page.setViewportSize(WIDEST_PHONE);
 
   await getButton(page, 'Back').click();
 
-  await expect(getListItem(page)).toBeVisible();
+  await expect(getOrderCard(page, '1001')).toBeVisible();
   await expect(getDetailPane(page)).toHaveCount(0);
 });
 
 test('a new order gets its banner while the detail hides the pending list', async ({
   backend,
   store,
-  openApp,
+  pendingOrderList: { page },
 }) => {
-  await backend.placeOrder(store);
-  const page = await openApp(store.retailer, 'retailer', '/orders');
   await selectOrder(page);
-  await page.setViewportSize(NARROW);
+  await page.setViewportSize(WIDEST_PHONE);
 
   await backend.placeOrder(store);
 

@@ -41,11 +41,7 @@ defineScene('alert-pending-order', async ({ backend, store, openApp }) => {
 defineScene(
   'alert-picker-cancellation',
   async ({ backend, store, openApp }) => {
-    const order = await backend.advanceOrder(
-      store,
-      await backend.placeOrder(store),
-      'preparing',
-    );
+    const order = await backend.createOrder(store, 'preparing');
     const page = await openApp(store.picker, 'picker', `/orders/${order.id}`);
     await relaunchApp(page);
     await backend.advanceOrder(store, order, 'cancelled');

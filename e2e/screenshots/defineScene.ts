@@ -2,7 +2,18 @@ import type { Page, ViewportSize } from '@playwright/test';
 import path from 'node:path';
 import type { AccountRole } from '../../src/shared/api/schema.generated';
 import type { Backend, FixtureStore, Person } from '../support/Backend';
+import { API_REQUESTS } from '../support/device';
+import {
+  applyDisplay,
+  PHONE,
+  SMALL_PHONE,
+  TABLET,
+  TEXT_DISPLAYS,
+  type Display,
+} from '../support/displays';
 import { expect, test } from '../support/fixtures';
+import { getOfflineBanner } from '../support/locators';
+import { listClippedTexts } from '../support/listClippedTexts';
 import { PROJECT_ROOT } from '../support/paths';
 
 export interface SceneContext {
@@ -15,19 +26,30 @@ export interface SceneContext {
 
 type ArrangeScene = (context: SceneContext) => Promise<Page>;
 
-const VIEWPORTS = {
-  '390': { width: 390, height: 844 },
-  '320': { width: 320, height: 640 },
-  tablet: { width: 1024, height: 768 },
-};
 const LAYOUT_DELAY_MS = 350;
-const API_REQUESTS = '**/api/**';
 
-/** Saves screenshots/<name>.<theme>.<viewport>.png of the page that `arrange` returns. */
+/** Returns a light and a dark display for each of `viewports`, named <theme>.<viewport>. */
+export function createThemedDisplays(
+  viewports: Record<string, ViewportSize>,
+): Record<string, Display> {
+  return Object.fromEntries(
+    Object.entries(viewports).flatMap(([name, viewport]) => [
+      [`light.${name}`, { viewport, colorScheme: 'light' }],
+      [`dark.${name}`, { viewport, colorScheme: 'dark' }],
+    ]),
+  );
+}
+
+const DEFAULT_DISPLAYS = {
+  ...createThemedDisplays({ 390: PHONE, 320: SMALL_PHONE, tablet: TABLET }),
+  ...TEXT_DISPLAYS,
+};
+
+/** Saves screenshots/<name>.<display>.png of the page that `arrange` returns, and fails on clipped text. */
 export function defineScene(
   name: string,
   arrange: ArrangeScene,
-  viewports: Record<string, ViewportSize> = VIEWPORTS,
+  displays: Record<string, Display> = DEFAULT_DISPLAYS,
 ): void {
   test(name, async ({ backend, store, page: signedOutPage, openApp }) => {
     const page = await arrange({
@@ -36,18 +58,13 @@ export function defineScene(
       page: signedOutPage,
       openApp,
     });
-    for (const [viewportName, viewport] of Object.entries(viewports)) {
-      await page.setViewportSize(viewport);
-      for (const colorScheme of ['light', 'dark'] as const) {
-        await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(LAYOUT_DELAY_MS);
-        await page.screenshot({
-          path: path.join(
-            PROJECT_ROOT,
-            `screenshots/${name}.${colorScheme}.${viewportName}.png`,
-          ),
-        });
-      }
+    for (const [displayName, display] of Object.entries(displays)) {
+      await applyDisplay(page, display);
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.screenshot({
+        path: path.join(PROJECT_ROOT, `screenshots/${name}.${displayName}.png`),
+      });
+      expect.soft(await listClippedTexts(page), displayName).toEqual([]);
     }
   });
 }
@@ -58,9 +75,7 @@ export function defineScreenScenes(name: string, arrange: ArrangeScene): void {
   defineScene(`${name}-offline`, async context => {
     const page = await arrange(context);
     await page.context().setOffline(true);
-    await expect(
-      page.getByText('Offline, showing last update').filter({ visible: true }),
-    ).toBeVisible();
+    await expect(getOfflineBanner(page)).toBeVisible();
     return page;
   });
   defineScene(`${name}-loading`, async context => {

@@ -5,12 +5,8 @@ import type {
   OrderStatus,
 } from '../../src/shared/api/schema.generated';
 import { expect } from '../support/fixtures';
-import {
-  createGroceryOrder,
-  getButton,
-  missOrders,
-  scanCode,
-} from '../support/picking';
+import { getButton } from '../support/locators';
+import { createGroceryOrder, missOrders, scanCode } from '../support/picking';
 import {
   defineScene,
   defineScreenScenes,

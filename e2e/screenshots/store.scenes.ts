@@ -85,16 +85,8 @@ defineScene('dashboard-paused', context =>
   openWithSettings(context, '/home', PAUSED),
 );
 defineScreenScenes('dashboard', async ({ backend, store, openApp }) => {
-  await backend.advanceOrder(
-    store,
-    await backend.placeOrder(store),
-    'completed',
-  );
-  await backend.advanceOrder(
-    store,
-    await backend.placeOrder(store),
-    'preparing',
-  );
+  await backend.createOrder(store, 'completed');
+  await backend.createOrder(store, 'preparing');
   await backend.placeOrder(store, {
     customerFirstName: 'Tom',
     fulfilment: 'pickup',

@@ -2,13 +2,15 @@ import type {
   AccountRole,
   OrderStatus,
 } from '../../src/shared/api/schema.generated';
+import { NARROW_TABLET, TABLET } from '../support/displays';
 import { expect } from '../support/fixtures';
 import { createGroceryOrder } from '../support/picking';
-import { defineScene } from './defineScene';
+import { createThemedDisplays, defineScene } from './defineScene';
 
-const TABLET_VIEWPORTS = {
-  tablet: { width: 1024, height: 768 },
-  portrait: { width: 680, height: 1024 },
+const TABLET_DISPLAYS = {
+  ...createThemedDisplays({ tablet: TABLET, portrait: NARROW_TABLET }),
+  spanish: { viewport: NARROW_TABLET, locale: 'es' },
+  'large-text': { viewport: TABLET, fontScale: 2 },
 };
 
 interface SplitScene {
@@ -29,13 +31,13 @@ function defineSplitScene(
         await createGroceryOrder(backend, store, status, { customerFirstName });
       }
       const page = await openApp(store[role], role, path);
-      await page.setViewportSize(TABLET_VIEWPORTS.tablet);
+      await page.setViewportSize(TABLET);
       await expect(page.getByText('No order selected')).toBeVisible();
       const listItem = page.getByRole('button', { name: '#1002 · Tom' });
       await (hasSelection ? listItem.click() : listItem.waitFor());
       return page;
     },
-    TABLET_VIEWPORTS,
+    TABLET_DISPLAYS,
   );
 }
 

@@ -21,16 +21,8 @@ async function openTeam({ backend, store, openApp }: SceneContext) {
     phone,
   });
   await asRetailer('PATCH', `/team/${id}`, { active: false });
-  await backend.advanceOrder(
-    store,
-    await backend.placeOrder(store),
-    'preparing',
-  );
-  await backend.advanceOrder(
-    store,
-    await backend.placeOrder(store, { customerFirstName: 'Tom' }),
-    'packed',
-  );
+  await backend.createOrder(store, 'preparing');
+  await backend.createOrder(store, 'packed', { customerFirstName: 'Tom' });
   const page = await openApp(store.retailer, 'retailer', '/team');
   await expect(page.getByText('Free right now')).toBeVisible();
   return page;

@@ -81,11 +81,7 @@ defineScene('wallet-statement', async context => {
 defineScene('wallet-insights', async context => {
   const { backend, store } = context;
   await postHistory(context);
-  const order = await backend.advanceOrder(
-    store,
-    await backend.placeOrder(store),
-    'accepted',
-  );
+  const order = await backend.createOrder(store, 'accepted');
   const sendAsRetailer = await backend.signIn(store.retailer, 'retailer');
   await sendAsRetailer(
     'PATCH',

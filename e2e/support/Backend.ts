@@ -104,6 +104,19 @@ export class Backend {
     );
   }
 
+  /** Places an order, and advances it to `status`. */
+  async createOrder(
+    store: FixtureStore,
+    status: OrderStatus,
+    fields: Partial<NewOrder> = {},
+  ): Promise<Order> {
+    return this.advanceOrder(
+      store,
+      await this.placeOrder(store, fields),
+      status,
+    );
+  }
+
   /** Takes `order` along the usual path until it has the `target` status. */
   async advanceOrder(
     store: FixtureStore,

@@ -14,12 +14,11 @@ export class WalletBackend {
     private readonly store: FixtureStore,
   ) {}
 
-  async completeOrder(items?: NewOrderItem[]): Promise<Order> {
-    const order = await this.backend.placeOrder(this.store, {
+  completeOrder(items?: NewOrderItem[]): Promise<Order> {
+    return this.backend.createOrder(this.store, 'completed', {
       fulfilment: 'pickup',
       ...(items && { items }),
     });
-    return this.backend.advanceOrder(this.store, order, 'completed');
   }
 
   refundOrder(

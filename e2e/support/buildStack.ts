@@ -14,7 +14,7 @@ export default function buildStack(): void {
       'vite',
       'build',
       '--config',
-      'dev/preview/vite.config.mts',
+      'e2e/support/vite.config.mts',
       '--logLevel',
       'error',
     ],

@@ -1,19 +1,11 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { AlertServices } from '../../dev/stand-ins/getAlertServices';
 import { expect } from './fixtures';
 
+export { getOrderCard } from './locators';
+
 export const API_REQUESTS = '**/api/**';
 export const STREAM_REQUESTS = '**/api/orders/stream';
-
-export function getOrderCard(page: Page, orderNumber: string): Locator {
-  return page.getByTestId(`order-${orderNumber}`).filter({ visible: true });
-}
-
-export function getOfflineBanner(page: Page): Locator {
-  return page
-    .getByText('Offline, showing last update')
-    .filter({ visible: true });
-}
 
 /** Sends the app to the background or brings it back, through the API behind react-native-web's AppState. */
 export async function setVisibility(
@@ -42,7 +34,7 @@ export async function relaunchApp(
   ]);
 }
 
-export async function expectRinging(
+export async function expectAlertPlaying(
   page: Page,
   isExpected: boolean,
 ): Promise<void> {

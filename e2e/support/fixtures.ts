@@ -1,6 +1,7 @@
 import { test as base, type BrowserContext, type Page } from '@playwright/test';
-import type { AccountRole } from '../../src/shared/api/schema.generated';
+import type { AccountRole, Order } from '../../src/shared/api/schema.generated';
 import { Backend, type FixtureStore, type Person } from './Backend';
+import { getOrderCard, getVisibleText } from './locators';
 import { startStack, type Stack } from './startStack';
 
 export { expect } from '@playwright/test';
@@ -11,6 +12,10 @@ interface TestFixtures {
   store: FixtureStore;
   /** Opens the app at `path` on a device of its own, already signed in. */
   openApp: (person: Person, role: AccountRole, path?: string) => Promise<Page>;
+  /** The retailer's Orders tab, which has loaded and has no order. */
+  emptyOrderList: Page;
+  /** The retailer's Orders tab, which shows one pending order. */
+  pendingOrderList: { page: Page; order: Order };
 }
 
 /** Each worker has a server and a clock of its own, and each test a store of its own. */
@@ -48,5 +53,16 @@ export const test = base.extend<TestFixtures, { stack: Stack }>({
     });
     await Promise.all(contexts.map(context => context.close()));
     base.expect(pageErrors).toEqual([]);
+  },
+  emptyOrderList: async ({ store, openApp }, provide) => {
+    const page = await openApp(store.retailer, 'retailer', '/orders');
+    await getVisibleText(page, 'No orders here yet').waitFor();
+    await provide(page);
+  },
+  pendingOrderList: async ({ backend, store, openApp }, provide) => {
+    const order = await backend.placeOrder(store);
+    const page = await openApp(store.retailer, 'retailer', '/orders');
+    await getOrderCard(page, order.number).waitFor();
+    await provide({ page, order });
   },
 });

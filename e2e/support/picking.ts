@@ -7,14 +7,14 @@ import type {
 import type { Backend, FixtureStore } from './Backend';
 
 /** Creates a delivery of 2 milk, 1 loaf and 6 avocados ($20.40) in `status`. */
-export async function createGroceryOrder(
+export function createGroceryOrder(
   backend: Backend,
   store: FixtureStore,
   status: OrderStatus,
   fields: Partial<NewOrder> = {},
 ): Promise<Order> {
   const [milk, loaf, avocado] = store.products;
-  const order = await backend.placeOrder(store, {
+  return backend.createOrder(store, status, {
     items: [
       { productId: milk.id, qty: 2, preference: 'remove' },
       { productId: loaf.id, qty: 1 },
@@ -22,7 +22,6 @@ export async function createGroceryOrder(
     ],
     ...fields,
   });
-  return backend.advanceOrder(store, order, status);
 }
 
 /** Places `count` orders and lets them expire. */
@@ -40,8 +39,4 @@ export async function missOrders(
 /** Types as a handheld scanner does, into whatever has the focus. */
 export async function scanCode(page: Page, code: string): Promise<void> {
   await page.keyboard.type(`${code}\n`);
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
