@@ -77,6 +77,36 @@ test('an edit shows in the list', async ({ store, openApp }) => {
   await expect(getMemberRow(page, 'Jonas Berg')).toBeVisible();
 });
 
+test('an edit of the phone keeps the name that another device saved meanwhile', async ({
+  backend,
+  store,
+  openApp,
+}) => {
+  const { memberId } = store.picker;
+  const page = await openApp(store.retailer, 'retailer', '/team');
+  await selectMemberAction(page, 'Jonas', 'Edit details');
+  await page.getByLabel('Phone').fill('020 7946 0999');
+  const asRetailer = await backend.signIn(store.retailer, 'retailer');
+  await asRetailer('PATCH', `/team/${memberId}`, { name: 'Jonas Berg' });
+
+  await page.getByRole('button', { name: 'Save changes' }).click();
+
+  await getMemberRow(page, 'Jonas Berg').click();
+  await expect(page.getByRole('dialog')).toContainText('020 7946 0999');
+});
+
+test('saving an unchanged member returns to the list', async ({
+  store,
+  openApp,
+}) => {
+  const page = await openApp(store.retailer, 'retailer', '/team');
+  await selectMemberAction(page, 'Jonas', 'Edit details');
+
+  await page.getByRole('button', { name: 'Save changes' }).click();
+
+  await expect(getMemberRow(page, 'Jonas')).toBeVisible();
+});
+
 test('a resent invite opens the password page', async ({
   backend,
   store,
@@ -108,12 +138,8 @@ test('a blocked deactivation lists the orders, and goes on once they are reassig
   store,
   openApp,
 }) => {
-  await backend.advanceOrder(
-    store,
-    await backend.placeOrder(store),
-    'preparing',
-  );
-  await backend.advanceOrder(store, await backend.placeOrder(store), 'packed');
+  await backend.createOrder(store, 'preparing');
+  await backend.createOrder(store, 'packed');
   const page = await openApp(store.retailer, 'retailer', '/team');
 
   await selectMemberAction(page, 'Jonas', 'Deactivate');

@@ -34,7 +34,8 @@ export function MemberForm({
   });
   const { control, formState } = form;
   const role = useWatch({ control, name: 'role' });
-  const isEmailEdited = formState.dirtyFields.email === true;
+  // The form tracks dirtyFields only if it is read during rendering.
+  const { dirtyFields } = formState;
   const roleOptions = [
     { value: 'picker', label: t('common.roles.picker') },
     { value: 'driver', label: t('common.roles.driver') },
@@ -42,7 +43,7 @@ export function MemberForm({
 
   const submitForm = form.handleSubmit(async values => {
     try {
-      await saveMember(values, isEmailEdited);
+      await saveMember(values, dirtyFields);
     } catch (error) {
       showFormErrors(form, error);
     }

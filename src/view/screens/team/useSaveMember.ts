@@ -13,30 +13,37 @@ export interface MemberFormValues {
   email: string;
 }
 
+type EditedFields = Partial<Record<keyof MemberFormValues, boolean>>;
+
 /**
  * Returns a function that updates the member with `memberId`, or adds one if it is undefined.
- * An untouched email is not sent, because a stale one would undo another device's edit and sign the picker out.
+ * An update has only the edited fields, because a stale value would undo another device's edit.
  */
 export function useSaveMember(
   memberId: string | undefined,
-): (values: MemberFormValues, isEmailEdited: boolean) => Promise<void> {
+): (values: MemberFormValues, editedFields: EditedFields) => Promise<void> {
   const { t } = useTranslation();
   const showToast = useToast();
   const [createMember] = useCreateMemberMutation();
   const [updateMember] = useUpdateMemberMutation();
 
-  return async ({ role, name, phone, email }, isEmailEdited) => {
-    const details = {
-      name,
-      phone,
-      email: role === 'picker' && isEmailEdited ? email : undefined,
-    };
+  return async ({ role, name, phone, email }, editedFields) => {
     if (memberId) {
-      await updateMember({ memberId, ...details }).unwrap();
+      await updateMember({
+        memberId,
+        name: editedFields.name ? name : undefined,
+        phone: editedFields.phone ? phone : undefined,
+        email: editedFields.email ? email : undefined,
+      }).unwrap();
       showToast(t('team.form.saved'));
       return;
     }
-    const member = await createMember({ role, ...details }).unwrap();
+    const member = await createMember({
+      role,
+      name,
+      phone,
+      email: role === 'picker' ? email : undefined,
+    }).unwrap();
     showToast(
       member.email
         ? t('team.inviteSent', { email: member.email })
