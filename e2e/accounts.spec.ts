@@ -5,6 +5,7 @@ import {
   NEW_PASSWORD,
   openMail,
   setPasswordFromMail,
+  signOut,
   submitSignIn,
 } from './support/accounts';
 import type { Backend, Person } from './support/Backend';
@@ -166,11 +167,7 @@ test('a stranger’s failures do not block a device that has signed in before', 
   await submitSignIn(page, store.picker, 'Picker');
   await expectPickerQueue(page);
   await page.goto('/help');
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Sign out' })
-    .click();
+  await signOut(page);
   await expect(page.getByText('Sign in to your store')).toBeVisible();
   await failTenSignIns(backend, store.picker);
 

@@ -1,3 +1,4 @@
+import { signOut } from './support/accounts';
 import { expect, test } from './support/fixtures';
 
 test('a picker’s message becomes an open ticket', async ({
@@ -58,12 +59,8 @@ test('the chosen theme survives a restart', async ({ store, openApp }) => {
 
 test('signing out returns to sign-in', async ({ store, openApp }) => {
   const page = await openApp(store.retailer, 'retailer', '/help');
-  await page.getByRole('button', { name: 'Sign out' }).click();
 
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Sign out' })
-    .click();
+  await signOut(page);
 
   await expect(page.getByText('Sign in to your store')).toBeVisible();
 });

@@ -4,10 +4,10 @@ import {
   expectAlertPlaying,
   relaunchApp,
   setVisibility,
-  STREAM_REQUESTS,
 } from './support/device';
 import { expect, test } from './support/fixtures';
 import { getButton, getOrderCard, getVisibleText } from './support/locators';
+import { stallRequests, STREAM_REQUESTS } from './support/network';
 
 function getConnectionBadge(page: Page, label: 'Live' | 'Reconnecting') {
   return page.getByText(label, { exact: true }).filter({ visible: true });
@@ -78,7 +78,7 @@ test('a stream that stays silent gives way to polling, and the new order rings',
   store,
   emptyOrderList: page,
 }) => {
-  await page.route(STREAM_REQUESTS, () => undefined);
+  await stallRequests(page, STREAM_REQUESTS);
   await page.reload();
   await expect(getVisibleText(page, 'No orders here yet')).toBeVisible();
 

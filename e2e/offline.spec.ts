@@ -1,4 +1,3 @@
-import { API_REQUESTS } from './support/device';
 import { expect, test } from './support/fixtures';
 import {
   getButton,
@@ -6,6 +5,7 @@ import {
   getOrderCard,
   getVisibleText,
 } from './support/locators';
+import { API_REQUESTS, goOffline, stallRequests } from './support/network';
 
 test('check 10: airplane mode shows the banner, keeps the list and disables Accept', async ({
   pendingOrderList: { page, order },
@@ -26,8 +26,7 @@ test('an order placed while offline appears when the network returns', async ({
   emptyOrderList: page,
 }) => {
   await expect(page.getByText('Live', { exact: true })).toBeVisible();
-  await page.context().setOffline(true);
-  await expect(getOfflineBanner(page)).toBeVisible();
+  await goOffline(page);
   const order = await backend.placeOrder(store);
 
   await page.context().setOffline(false);
@@ -51,7 +50,7 @@ test('a cold start with an unreachable server shows the cached list read-only', 
 test('the cached list shows on launch before the server has answered', async ({
   pendingOrderList: { page, order },
 }) => {
-  await page.route(API_REQUESTS, () => undefined);
+  await stallRequests(page);
   await page.reload();
 
   await expect(getOrderCard(page, order.number)).toBeVisible();
@@ -78,7 +77,7 @@ test('an open order can be read after a cold start with no network', async ({
 test('a slow server shows Retry after 15 s', async ({
   emptyOrderList: page,
 }) => {
-  await page.route('**/api/orders?tab=cancelled*', () => undefined);
+  await stallRequests(page, '**/api/orders?tab=cancelled*');
 
   await page.getByRole('tab', { name: 'Cancelled' }).click();
 

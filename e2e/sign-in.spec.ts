@@ -1,4 +1,4 @@
-import { submitSignIn } from './support/accounts';
+import { signOut, submitSignIn } from './support/accounts';
 import { expect, test } from './support/fixtures';
 
 test('check 1: role mismatch, a picker who signs in as a retailer gets an error and no retailer screen', async ({
@@ -50,11 +50,7 @@ test('the session survives a restart after the access token has expired', async 
 
 test('a sign-out survives a restart', async ({ store, openApp }) => {
   const page = await openApp(store.retailer, 'retailer', '/help');
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Sign out' })
-    .click();
+  await signOut(page);
   await expect(page.getByText('Sign in to your store')).toBeVisible();
 
   await page.goto('/home');

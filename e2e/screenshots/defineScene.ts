@@ -2,7 +2,6 @@ import type { Page, ViewportSize } from '@playwright/test';
 import path from 'node:path';
 import type { AccountRole } from '../../src/shared/api/schema.generated';
 import type { Backend, FixtureStore, Person } from '../support/Backend';
-import { API_REQUESTS } from '../support/device';
 import {
   applyDisplay,
   PHONE,
@@ -12,8 +11,8 @@ import {
   type Display,
 } from '../support/displays';
 import { expect, test } from '../support/fixtures';
-import { getOfflineBanner } from '../support/locators';
 import { listClippedTexts } from '../support/listClippedTexts';
+import { failRequests, goOffline, stallRequests } from '../support/network';
 import { PROJECT_ROOT } from '../support/paths';
 
 export interface SceneContext {
@@ -74,13 +73,12 @@ export function defineScreenScenes(name: string, arrange: ArrangeScene): void {
   defineScene(`${name}-filled`, arrange);
   defineScene(`${name}-offline`, async context => {
     const page = await arrange(context);
-    await page.context().setOffline(true);
-    await expect(getOfflineBanner(page)).toBeVisible();
+    await goOffline(page);
     return page;
   });
   defineScene(`${name}-loading`, async context => {
     const page = await arrange(context);
-    await page.route(API_REQUESTS, () => undefined);
+    await stallRequests(page);
     await reloadWithoutCache(page);
     await expect(
       page.getByRole('progressbar', { name: 'Loading' }).first(),
@@ -89,12 +87,7 @@ export function defineScreenScenes(name: string, arrange: ArrangeScene): void {
   });
   defineScene(`${name}-failed`, async context => {
     const page = await arrange(context);
-    await page.route(API_REQUESTS, route =>
-      route.fulfill({
-        status: 500,
-        json: { code: 'internal', message: '', fieldErrors: [] },
-      }),
-    );
+    await failRequests(page);
     await reloadWithoutCache(page);
     await expect(
       page.getByRole('button', { name: 'Retry' }).first(),

@@ -54,7 +54,7 @@ export class Backend {
     this.sendAsMarketplace = this.createSender(accounts.marketplaceApiKey);
   }
 
-  createSender(token: string): SendRequest {
+  private createSender(token: string): SendRequest {
     return createApiSender(this.apiUrl, token);
   }
 

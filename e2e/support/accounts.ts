@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type { Backend } from './Backend';
+import { getButton } from './locators';
 
 export interface ReceivedMail {
   to: string;
@@ -66,4 +67,10 @@ export async function submitSignIn(
   await page.getByLabel('Email', { exact: true }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+}
+
+/** Signs out from the Help screen, which `page` must show. */
+export async function signOut(page: Page): Promise<void> {
+  await getButton(page, 'Sign out').click();
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
 }

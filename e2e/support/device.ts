@@ -4,9 +4,6 @@ import { expect } from './fixtures';
 
 export { getOrderCard } from './locators';
 
-export const API_REQUESTS = '**/api/**';
-export const STREAM_REQUESTS = '**/api/orders/stream';
-
 /** Sends the app to the background or brings it back, through the API behind react-native-web's AppState. */
 export async function setVisibility(
   page: Page,

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-/** The long names in the fixtures, which a row may shorten, and addresses, which may wrap anywhere. */
-const UNBOUNDED_TEXT = /Maximiliana|Genovese|Stone-ground|\w@\w/;
+/** A row may shorten the long names in the fixtures, and an email address may wrap anywhere. */
+const ACCEPTED_FAULT =
+  /^(truncated|split word): .*(Maximiliana|Genovese|Stone-ground|\w@\w)/;
 
 /** Lists each visible text that is truncated, overflows its container, or wraps inside a word. */
 export async function listClippedTexts(page: Page): Promise<string[]> {
@@ -16,52 +17,62 @@ export async function listClippedTexts(page: Page): Promise<string[]> {
       );
     }
 
-    /** Compares with each ancestor up to the first that scrolls sideways. */
-    function overflowsAncestor(element: Element): boolean {
-      const { left, right } = element.getBoundingClientRect();
-      for (
-        let parent = element.parentElement;
-        parent && getComputedStyle(parent).overflowX !== 'auto';
-        parent = parent.parentElement
-      ) {
-        const { position, display } = getComputedStyle(parent);
-        const bounds = parent.getBoundingClientRect();
-        if (
-          display !== 'contents' &&
-          (left < bounds.left - TOLERANCE || right > bounds.right + TOLERANCE)
-        ) {
-          return true;
-        }
-        if (position === 'absolute') {
-          break;
-        }
-      }
-      return false;
+    /** Returns each word's rectangles, of which there is one for each line that it is on. */
+    function measureWords(element: Element): DOMRect[][] {
+      return [...element.childNodes]
+        .filter(node => node instanceof Text)
+        .flatMap(node =>
+          [...node.data.matchAll(/[\p{L}\d$.,:]+/gu)].map(
+            ({ 0: word, index }) => {
+              const range = new Range();
+              range.setStart(node, index);
+              range.setEnd(node, index + word.length);
+              return [...range.getClientRects()];
+            },
+          ),
+        );
     }
 
-    function wrapsInsideWord(node: Node): boolean {
-      const words = (node.textContent ?? '').matchAll(/[\p{L}\d$.,:]+/gu);
-      return [...words].some(({ 0: word, index }) => {
-        const range = new Range();
-        range.setStart(node, index);
-        range.setEnd(node, index + word.length);
-        return new Set([...range.getClientRects()].map(({ y }) => y)).size > 1;
-      });
+    /** Returns the boxes around `element`, up to one that is positioned or scrolls sideways. */
+    function measureContainers({ parentElement: parent }: Element): DOMRect[] {
+      if (!parent) {
+        return [];
+      }
+      const { display, overflowX, position } = getComputedStyle(parent);
+      if (overflowX === 'auto') {
+        return [];
+      }
+      return [
+        ...(display === 'contents' ? [] : [parent.getBoundingClientRect()]),
+        ...(position === 'absolute' ? [] : measureContainers(parent)),
+      ];
+    }
+
+    function findFault(element: Element): string | undefined {
+      if (isTruncated(element)) {
+        return 'truncated';
+      }
+      const words = measureWords(element);
+      if (words.some(rects => new Set(rects.map(({ y }) => y)).size > 1)) {
+        return 'split word';
+      }
+      const isOverflowing = measureContainers(element).some(box =>
+        words
+          .flat()
+          .some(
+            ({ left, right }) =>
+              left < box.left - TOLERANCE || right > box.right + TOLERANCE,
+          ),
+      );
+      return isOverflowing ? 'overflowing' : undefined;
     }
 
     return [...document.querySelectorAll('[dir=auto]:not(input, textarea)')]
       .filter(element => element.checkVisibility({ visibilityProperty: true }))
-      .flatMap(element =>
-        [
-          isTruncated(element) && 'truncated',
-          overflowsAncestor(element) && 'overflowing',
-          [...element.childNodes]
-            .filter(node => node.nodeType === Node.TEXT_NODE)
-            .some(wrapsInsideWord) && 'split word',
-        ]
-          .filter(Boolean)
-          .map(fault => `${fault}: ${element.textContent}`),
-      );
+      .flatMap(element => {
+        const fault = findFault(element);
+        return fault ? [`${fault}: ${element.textContent}`] : [];
+      });
   });
-  return faults.filter(fault => !UNBOUNDED_TEXT.test(fault));
+  return faults.filter(fault => !ACCEPTED_FAULT.test(fault));
 }

@@ -71,7 +71,7 @@ export function createMember(fields: Pick<TeamMember, 'role' | 'name'> & Partial
   return { id: `member-${fields.name}`, storeId: STORE.id, phone: '+12025550111', email: null, accountId: null, active: true, openOrderCount: 0, ...fields };
 }
 
-export function createOrderItem(fields: Partial<OrderItem> = {}): OrderItem {
+function createOrderItem(fields: Partial<OrderItem> = {}): OrderItem {
   return {
     id: 'item-1', productId: 'product-1', name: 'Whole milk 1 L', sku: '1180', category: 'Dairy and eggs', qty: 2, picked: false, unavailable: false, note: null, ...fields,
   };
