@@ -1,10 +1,13 @@
+import { signOut } from './support/accounts';
 import {
   expectNotifications,
   expectAlertPlaying,
   relaunchApp,
   setVisibility,
 } from './support/device';
+import { applyDisplay, TEXT_DISPLAYS } from './support/displays';
 import { expect, test } from './support/fixtures';
+import { listClippedTexts } from './support/listClippedTexts';
 import { getButton, getOrderCard } from './support/locators';
 
 test('the alert rings until no order is pending, whichever device answers', async ({
@@ -40,6 +43,24 @@ test('the banner accepts a new order from another screen', async ({
 
   await expect(banner).toBeHidden();
   await expect(getOrderCard(page, '1001')).toContainText('Accepted');
+});
+
+test('the banner shows a large amount in full, in Spanish on a small phone', async ({
+  backend,
+  store,
+  openApp,
+}) => {
+  await backend.placeOrder(store, {
+    items: [{ productId: store.products[1].id, qty: 99 }],
+  });
+  const page = await openApp(store.retailer, 'retailer', '/help');
+  const banner = page.getByTestId('pending-order-banner');
+  await expect(banner).toBeVisible();
+
+  await applyDisplay(page, TEXT_DISPLAYS.spanish);
+
+  await expect(banner).toContainText('455,40 US$');
+  await expect.poll(() => listClippedTexts(page)).toEqual([]);
 });
 
 test('a notification disappears when another device answers its order', async ({
@@ -84,7 +105,7 @@ test('tapping a notification on a cold start opens its order', async ({
   ).toBeVisible();
 });
 
-test('a picker is told when the order in hand is cancelled, and cannot tick on', async ({
+test('a picker is told when the order in hand is cancelled, and cannot pick further', async ({
   backend,
   store,
   openApp,
@@ -175,8 +196,7 @@ test('after store A signs out and store B signs in, nothing of A rings or shows'
   await backend.placeOrder(store, { customerFirstName: 'Zelda' });
   const page = await openApp(store.retailer, 'retailer', '/help');
   await expectAlertPlaying(page, true);
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).last().click();
+  await signOut(page);
   await page
     .getByLabel('Email', { exact: true })
     .fill(otherStore.retailer.email);

@@ -15,8 +15,8 @@ export const alerts = {
   dismiss: 'Cerrar aviso',
   pending: {
     heading_one: 'Pedido nuevo',
-    heading_many: '{{count}} pedidos nuevos',
-    heading_other: '{{count}} pedidos nuevos',
+    heading_many: '{{count}} nuevos',
+    heading_other: '{{count}} nuevos',
     accept: 'Aceptar pedido {{number}}',
   },
   messages: {
