@@ -103,6 +103,45 @@ test('tapping a bar shows its figures', async ({ store, wallet, openApp }) => {
   ).toBeVisible();
 });
 
+test('a bar of the 30-day chart is reached with full-size buttons alone', async ({
+  store,
+  wallet,
+  openApp,
+}) => {
+  await wallet.completeOrder([{ productId: store.products[0].id, qty: 1 }]);
+  await wallet.advanceDays(1);
+  await wallet.completeOrder();
+  const page = await openApp(store.retailer, 'retailer', '/wallet');
+  await page.getByRole('tab', { name: '30 days' }).click();
+
+  await page
+    .getByRole('button', { name: /\d · \$7\.56$/, expanded: false })
+    .click();
+  await page.getByRole('button', { name: 'Earlier' }).click();
+
+  await expect(
+    page
+      .getByTestId('bar-details')
+      .getByRole('group', { name: 'Gross sales: $1.90' }),
+  ).toBeVisible();
+});
+
+test('the chart of today has yesterday beside it', async ({
+  store,
+  wallet,
+  openApp,
+}) => {
+  await wallet.completeOrder();
+  await wallet.advanceDays(1);
+  const page = await openApp(store.retailer, 'retailer', '/wallet');
+
+  await page.getByRole('tab', { name: 'Today' }).click();
+
+  const bars = page.getByTestId('chart-bar');
+  await expect(bars).toHaveCount(2);
+  await expect(bars.first()).toHaveAccessibleName(/, \$7\.56$/);
+});
+
 test('a custom range of a year has a described chart of months', async ({
   store,
   wallet,

@@ -9,6 +9,7 @@ import {
   Row,
   SPACING,
   Text,
+  useLayout,
   useTheme,
 } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -28,7 +29,14 @@ export function BarDetails({ bars, bar, onSelect }: BarDetailsProps) {
   const { colors } = useTheme();
   const { formatMoney, formatNumber } = useFormatters();
   const { formatRange } = useReportFormatters();
+  const { isCompact } = useLayout();
   const index = bars.indexOf(bar);
+  const figures = [
+    { name: 'gross', value: formatMoney(bar.grossMinor) },
+    { name: 'fees', value: formatMoney(bar.feesMinor) },
+    { name: 'refunds', value: formatMoney(bar.refundsMinor) },
+    { name: 'orders', value: formatNumber(bar.orderCount) },
+  ] as const;
   return (
     <Column
       testID="bar-details"
@@ -53,23 +61,15 @@ export function BarDetails({ bars, bar, onSelect }: BarDetailsProps) {
           onPress={() => onSelect(bars[index + 1])}
         />
       </Row>
-      <Row wrap justify="space-between">
-        <Figure
-          label={t('wallet.figures.orders')}
-          value={formatNumber(bar.orderCount)}
-        />
-        <Figure
-          label={t('wallet.figures.gross')}
-          value={formatMoney(bar.grossMinor)}
-        />
-        <Figure
-          label={t('wallet.figures.fees')}
-          value={formatMoney(bar.feesMinor)}
-        />
-        <Figure
-          label={t('wallet.figures.refunds')}
-          value={formatMoney(bar.refundsMinor)}
-        />
+      <Row wrap>
+        {figures.map(({ name, value }) => (
+          <Figure
+            key={name}
+            label={t(`wallet.figures.${name}`)}
+            value={value}
+            columnCount={isCompact ? 2 : figures.length}
+          />
+        ))}
       </Row>
     </Column>
   );

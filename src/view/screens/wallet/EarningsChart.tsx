@@ -12,6 +12,8 @@ import {
 import { useFormatters } from '../../../hooks/useFormatters';
 import {
   findExtremes,
+  hasEarnings,
+  hasWeekdayLabels,
   layoutBars,
   type ChartBar,
   type ChartData,
@@ -22,7 +24,6 @@ const CHART_HEIGHT = 104;
 const MAX_BAR_WIDTH = 56;
 const BAR_WIDTH_FRACTION = 0.76;
 const MAX_BAR_RADIUS = 7;
-export const MAX_WEEKDAY_LABELS = 7;
 
 interface EarningsChartProps {
   data: ChartData;
@@ -74,11 +75,12 @@ function Bars({
   );
 }
 
-function AxisLabels({ data: { bars, unit } }: { data: ChartData }) {
+function AxisLabels({ data }: { data: ChartData }) {
+  const { bars, unit } = data;
   const { t } = useTranslation();
   const { formatWeekday, formatDay, formatMonth } = useReportFormatters();
   const formatEdge = unit === 'month' ? formatMonth : formatDay;
-  const hasWeekdays = unit === 'day' && bars.length <= MAX_WEEKDAY_LABELS;
+  const hasWeekdays = hasWeekdayLabels(data);
   const labels = hasWeekdays
     ? bars.map(bar => formatWeekday(bar.from))
     : [
@@ -135,7 +137,7 @@ export function EarningsChart({
         <View accessible role="img" aria-label={summary}>
           <Bars data={data} highlightedBar={highlightedBar} width={width} />
         </View>
-        {bars.every(bar => bar.grossMinor === 0 && bar.refundsMinor === 0) && (
+        {!hasEarnings(data) && (
           <Column justify="center" style={StyleSheet.absoluteFill}>
             <Text color="textTertiary" align="center">
               {t('wallet.chart.empty')}
@@ -146,6 +148,7 @@ export function EarningsChart({
           {bars.map(bar => (
             <Pressable
               key={bar.from}
+              testID="chart-bar"
               role="button"
               aria-label={describeBar(bar)}
               onPress={() => onSelect(bar)}

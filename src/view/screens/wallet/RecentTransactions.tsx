@@ -17,11 +17,13 @@ export function RecentTransactions({ today }: { today: string }) {
       <SectionHeader
         title={t('wallet.transactions.recent')}
         action={
-          <Button
-            variant="link"
-            label={t('wallet.transactions.seeAll')}
-            onPress={() => navigation.navigate('Transactions')}
-          />
+          !!query.data?.items.length && (
+            <Button
+              variant="link"
+              label={t('wallet.transactions.seeAll')}
+              onPress={() => navigation.navigate('Transactions')}
+            />
+          )
         }
       />
       <QueryContent query={query} skeleton={['rows']}>

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Badge,
   Card,
   Column,
   Divider,
@@ -14,50 +13,17 @@ import type {
   Report,
   ReportPeriod,
 } from '../../../shared/api/schema.generated';
+import { BarBadge } from './BarBadge';
 import { BarDetails } from './BarDetails';
 import {
   buildChartData,
-  findExtremes,
-  type BarUnit,
+  findNotableBar,
+  hasEarnings,
   type ChartBar,
 } from './chartData';
-import { EarningsChart, MAX_WEEKDAY_LABELS } from './EarningsChart';
+import { EarningsChart } from './EarningsChart';
 import { Figure } from './Figure';
 import { useReportFormatters } from './useReportFormatters';
-
-function BarBadge({
-  bar,
-  unit,
-  barCount,
-}: {
-  bar: ChartBar;
-  unit: BarUnit;
-  barCount: number;
-}) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const { formatWeekday, formatDay, formatMonth } = useReportFormatters();
-  const period = {
-    day:
-      barCount <= MAX_WEEKDAY_LABELS
-        ? formatWeekday(bar.from)
-        : formatDay(bar.from),
-    week: t('wallet.dateRange', {
-      from: formatDay(bar.from),
-      to: formatDay(bar.to),
-    }),
-    month: formatMonth(bar.from),
-  }[unit];
-  return (
-    <Badge
-      tone={bar.netMinor < 0 ? 'danger' : 'info'}
-      label={t('wallet.chart.badge', {
-        period,
-        amount: formatMoney(bar.netMinor),
-      })}
-    />
-  );
-}
 
 export function ReportCard({
   report: { current, previous, days },
@@ -68,17 +34,32 @@ export function ReportCard({
   const { isCompact, isTablet } = useLayout();
   const { formatMoney, formatNumber } = useFormatters();
   const { formatPercent, formatRange } = useReportFormatters();
-  const chart = useMemo(() => buildChartData(days), [days]);
+  // A single bar has no scale, so one day is charted beside the previous one.
+  const chart = useMemo(
+    () =>
+      buildChartData(
+        days.length === 1
+          ? [{ ...previous, date: previous.from }, ...days]
+          : days,
+      ),
+    [days, previous],
+  );
   const [selectedDate, setSelectedDate] = useState<string>();
   const selectedBar = chart.bars.find(bar => bar.from === selectedDate);
-  const highlightedBar = selectedBar ?? findExtremes(chart.bars).highest;
+  const defaultBar =
+    days.length === 1 ? chart.bars[1] : findNotableBar(chart.bars);
+  const highlightedBar = selectedBar ?? defaultBar;
   const toggleBar = (bar: ChartBar) =>
     setSelectedDate(bar === selectedBar ? undefined : bar.from);
 
+  const hasPrevious =
+    previous.orderCount > 0 ||
+    previous.grossMinor > 0 ||
+    previous.refundsMinor > 0;
   const phoneColumnCount = isCompact ? 2 : 3;
   const comparePeriods = (format: (period: ReportPeriod) => string) => ({
     value: format(current),
-    previous: format(previous),
+    previous: hasPrevious ? format(previous) : undefined,
   });
   const figures = [
     {
@@ -112,11 +93,14 @@ export function ReportCard({
             label={t('wallet.figures.net')}
             {...comparePeriods(period => formatMoney(period.netMinor))}
           />
-          <BarBadge
-            bar={highlightedBar}
-            unit={chart.unit}
-            barCount={chart.bars.length}
-          />
+          {hasEarnings(chart) && (
+            <BarBadge
+              data={chart}
+              bar={highlightedBar}
+              isExpanded={selectedBar !== undefined}
+              onPress={() => toggleBar(highlightedBar)}
+            />
+          )}
         </Row>
         <EarningsChart
           data={chart}
@@ -143,10 +127,12 @@ export function ReportCard({
           ))}
         </Row>
         <Text variant="caption" color="textTertiary">
-          {t('wallet.figures.comparison', {
-            range: formatRange(current),
-            previousRange: formatRange(previous),
-          })}
+          {hasPrevious
+            ? t('wallet.figures.comparison', {
+                range: formatRange(current),
+                previousRange: formatRange(previous),
+              })
+            : formatRange(current)}
         </Text>
       </Column>
     </Card>

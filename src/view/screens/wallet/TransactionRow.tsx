@@ -3,10 +3,11 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Percent from 'lucide-react-native/icons/percent';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { IconTile, ListRow, Text } from '../../../design-system';
+import { IconTile } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useOpenOrder } from '../../../hooks/useOpenOrder';
 import type { WalletTransaction } from '../../../shared/api/schema.generated';
+import { AmountRow } from './AmountRow';
 
 const TILES = {
   earning: { icon: ArrowDownLeft, tone: 'success' },
@@ -36,7 +37,7 @@ export function TransactionRow({
   ];
   const isCredit = amountMinor > 0;
   return (
-    <ListRow
+    <AmountRow
       leading={<IconTile {...TILES[type]} />}
       title={
         orderNumber
@@ -44,11 +45,10 @@ export function TransactionRow({
           : t('wallet.transactions.payout')
       }
       subtitle={details.filter(Boolean).join(' · ')}
-      trailing={
-        <Text variant="label" color={isCredit ? 'success' : 'textPrimary'}>
-          {isCredit ? `+${formatMoney(amountMinor)}` : formatMoney(amountMinor)}
-        </Text>
+      amount={
+        isCredit ? `+${formatMoney(amountMinor)}` : formatMoney(amountMinor)
       }
+      amountColor={isCredit ? 'success' : 'textPrimary'}
       onPress={orderId ? () => openOrder(orderId) : undefined}
     />
   );

@@ -1,6 +1,6 @@
 import type { ReportDay } from '../../../shared/api/schema.generated';
 import { addDays } from '../../../shared/utils/dateRange';
-import { buildChartData, layoutBars } from './chartData';
+import { buildChartData, findNotableBar, layoutBars } from './chartData';
 
 function createDays(firstDate: string, dayCount: number): ReportDay[] {
   return Array.from({ length: dayCount }, (_, index) => ({
@@ -51,4 +51,14 @@ test('a negative bar hangs below the baseline', () => {
 
 test('a bar of zero stays visible', () => {
   expect(layoutBars([0], 100).rects).toEqual([{ y: 97, height: 3 }]);
+});
+
+test('a range with only a refund highlights the day of the refund', () => {
+  const [firstDay, secondDay] = createDays('2027-01-01', 2);
+  const { bars } = buildChartData([
+    { ...firstDay, netMinor: -460 },
+    { ...secondDay, netMinor: 0 },
+  ]);
+
+  expect(findNotableBar(bars).from).toBe('2027-01-01');
 });

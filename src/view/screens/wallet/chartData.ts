@@ -14,6 +14,7 @@ export interface ChartData {
 const DAYS_PER_WEEK = 7;
 const MAX_DAILY_BARS = 31;
 const MAX_WEEKLY_BARS = 26;
+const MAX_WEEKDAY_LABELS = 7;
 const MIN_BAR_HEIGHT = 3;
 
 function selectUnit(dayCount: number): BarUnit {
@@ -55,6 +56,15 @@ export function buildChartData(days: readonly ReportDay[]): ChartData {
   return { unit, bars };
 }
 
+export function hasWeekdayLabels({ unit, bars }: ChartData): boolean {
+  return unit === 'day' && bars.length <= MAX_WEEKDAY_LABELS;
+}
+
+/** Reports whether any bar has a sale or a refund. */
+export function hasEarnings({ bars }: ChartData): boolean {
+  return bars.some(bar => bar.grossMinor !== 0 || bar.refundsMinor !== 0);
+}
+
 /** Returns the bars with the highest and the lowest net earnings; of equal ones, the latest. */
 export function findExtremes(bars: readonly ChartBar[]): {
   highest: ChartBar;
@@ -68,6 +78,12 @@ export function findExtremes(bars: readonly ChartBar[]): {
       bar.netMinor <= worst.netMinor ? bar : worst,
     ),
   };
+}
+
+/** Returns the bar to highlight until one is selected: the highest, or the lowest if none is above zero. */
+export function findNotableBar(bars: readonly ChartBar[]): ChartBar {
+  const { highest, lowest } = findExtremes(bars);
+  return highest.netMinor > 0 ? highest : lowest;
 }
 
 /** Scales `values` into a chart of `height`. Negative bars hang below the baseline, and every bar stays visible. */
