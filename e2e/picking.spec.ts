@@ -158,7 +158,7 @@ test('fast taps show at once and reach the server in order', async ({
   expect(sentFlags).toEqual([true, false, true, true, true]);
 });
 
-test('a refused tick rolls back with a message', async ({
+test('a refused pick rolls back with a message', async ({
   backend,
   store,
   openApp,
@@ -174,6 +174,19 @@ test('a refused tick rolls back with a message', async ({
 
   await expect(page.getByText('Order updated elsewhere')).toBeVisible();
   await expect(getLine(page, 'Whole milk')).not.toBeChecked();
+});
+
+test('a packed order leads the picker back to the queue', async ({
+  backend,
+  store,
+  openApp,
+}) => {
+  const order = await createGroceryOrder(backend, store, 'packed');
+  const page = await openApp(store.picker, 'picker', `/orders/${order.id}`);
+
+  await getButton(page, 'Go to my orders').click();
+
+  await expect(page.getByRole('heading', { name: 'My orders' })).toBeVisible();
 });
 
 test('adding time makes a late order on time again', async ({

@@ -58,6 +58,7 @@ export const picking = {
   checklist: {
     aisle: 'Aisle {{aisle}}',
     doneCount: '{{pickedCount}} of {{count}} done',
+    showQueue: 'Go to my orders',
     otherItems: 'Other items',
     timeLeft: '{{minutes}} min left',
     overdue: '{{minutes}} min over',

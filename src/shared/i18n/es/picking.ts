@@ -60,6 +60,7 @@ export const picking = {
   checklist: {
     aisle: 'Pasillo {{aisle}}',
     doneCount: '{{pickedCount}} de {{count}} listos',
+    showQueue: 'Ir a mis pedidos',
     otherItems: 'Otros artículos',
     timeLeft: 'Quedan {{minutes}} min',
     overdue: '{{minutes}} min tarde',

@@ -114,7 +114,8 @@ function FoundQtyForm({
 
 const styles = StyleSheet.create({
   button: {
-    minWidth: SIZE.mainButton,
+    // Five buttons fit in a row on the narrowest phone.
+    minWidth: '17%',
     minHeight: SIZE.mainButton,
     paddingHorizontal: SPACING.sm,
   },

@@ -8,6 +8,7 @@ import {
   ListCard,
   ListRow,
   Text,
+  useLayout,
   useTheme,
 } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -89,10 +90,15 @@ function SubstituteRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatMoney, formatNumber } = useFormatters();
+  const { isCompact } = useLayout();
   const isOffline = useIsOffline();
   const update = createSubstitution(item, product);
   const chargedMinor = Math.min(product.priceMinor, item.unitPriceMinor ?? 0);
+  const unitPrice = t('picking.substitute.unitPrice', {
+    price: formatMoney(chargedMinor),
+  });
   const details = [
+    isCompact && unitPrice,
     t('picking.substitute.stock', { stock: formatNumber(product.stockCount) }),
     chargedMinor < product.priceMinor &&
       t('picking.substitute.usualPrice', {
@@ -111,11 +117,7 @@ function SubstituteRow({
             aria-label={t('common.loading')}
           />
         ) : (
-          <Text variant="label">
-            {t('picking.substitute.unitPrice', {
-              price: formatMoney(chargedMinor),
-            })}
-          </Text>
+          !isCompact && <Text variant="label">{unitPrice}</Text>
         )
       }
       isDisabled={isOffline || !!pendingUpdate}

@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,22 +6,18 @@ import {
   CheckMark,
   Column,
   IconButton,
+  IconTile,
   RADIUS,
   Row,
   SectionHeader,
   SPACING,
-  Text,
   Touchable,
   useTheme,
 } from '../../../design-system';
-import type { OrderItem } from '../../../shared/api/schema.generated';
 import type { ChecklistEntry } from '../../../shared/picking/checklist';
-import {
-  listPickTargets,
-  type PickTarget,
-} from '../../../shared/picking/orderItems';
+import { listPickTargets } from '../../../shared/picking/orderItems';
 import type { ScanCounts } from '../../../shared/picking/scanning';
-import { ProductThumbnail } from '../../elements/ProductThumbnail';
+import { PickTargetDetails } from './PickTargetDetails';
 
 interface ChecklistRowProps {
   entry: ChecklistEntry;
@@ -29,6 +26,8 @@ interface ChecklistRowProps {
   onToggle: () => void;
   onOpenOptions?: () => void;
 }
+
+const CHECK_MARK_SIZE = 32;
 
 /** One line of the checklist. Consecutive rows of a section join into one card. */
 export function ChecklistRow({
@@ -62,6 +61,7 @@ export function ChecklistRow({
           { backgroundColor: colors.card, borderColor: colors.border },
           isFirstInSection && styles.firstRow,
           isLastInSection && styles.lastRow,
+          !onOpenOptions && styles.withoutOptions,
         ]}
       >
         <Touchable
@@ -71,10 +71,16 @@ export function ChecklistRow({
           onPress={onToggle}
           style={styles.checkbox}
         >
-          <CheckMark isChecked={item.picked} />
+          <View style={isDisabled && !item.picked && styles.disabled}>
+            {item.unavailable ? (
+              <IconTile icon={Ban} tone="danger" size={CHECK_MARK_SIZE} />
+            ) : (
+              <CheckMark isChecked={item.picked} />
+            )}
+          </View>
           <Column fill gap="sm">
             {listPickTargets(item).map(target => (
-              <TargetDetails
+              <PickTargetDetails
                 key={target.productId}
                 item={item}
                 target={target}
@@ -96,80 +102,11 @@ export function ChecklistRow({
   );
 }
 
-function TargetDetails({
-  item,
-  target,
-  scannedQty,
-}: {
-  item: OrderItem;
-  target: PickTarget;
-  scannedQty: number;
-}) {
-  const { t } = useTranslation();
-  const isOpen = !item.picked && !item.unavailable;
-  const isSubstitute = target.productId !== item.productId;
-  const showsNote = !isSubstitute || item.foundQty === 0;
-  const details = [
-    t('orders.item.sku', { sku: target.sku }),
-    isSubstitute &&
-      item.foundQty !== 0 &&
-      target.aisle &&
-      t('picking.checklist.aisle', { aisle: target.aisle }),
-    !isSubstitute &&
-      item.preference === 'remove' &&
-      t('picking.preference.remove'),
-  ];
-  return (
-    <Row gap="md">
-      <ProductThumbnail product={target} />
-      <Column fill>
-        <Text
-          variant="rowTitle"
-          color={isOpen ? 'textPrimary' : 'textTertiary'}
-          style={item.unavailable && styles.removed}
-        >
-          <Text variant="title" color={isOpen ? 'link' : 'textTertiary'}>
-            {target.qty} ×
-          </Text>{' '}
-          {target.name}
-        </Text>
-        {item.unavailable ? (
-          <Text variant="captionBold" color="danger">
-            {t('orders.item.unavailable')}
-          </Text>
-        ) : (
-          <Text variant="caption" color="textTertiary">
-            {details.filter(Boolean).join(' · ')}
-          </Text>
-        )}
-        {item.foundQty !== undefined && (
-          <Text variant="captionBold" color="link">
-            {isSubstitute
-              ? t('picking.checklist.substituteFor', { name: item.name })
-              : t('picking.item.found', {
-                  foundQty: item.foundQty,
-                  qty: item.qty,
-                })}
-          </Text>
-        )}
-        {showsNote && !!item.note && (
-          <Text variant="captionBold" color="warning">
-            {t('orders.item.note', { note: item.note })}
-          </Text>
-        )}
-        {isOpen && scannedQty > 0 && (
-          <Text variant="captionBold" color="success">
-            {t('picking.checklist.scanned', { scannedQty, qty: target.qty })}
-          </Text>
-        )}
-      </Column>
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   sectionHeader: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   row: { paddingLeft: 14, borderWidth: 1, borderTopWidth: 0 },
+  withoutOptions: { paddingRight: 14 },
+  disabled: { opacity: 0.45 },
   firstRow: {
     borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.card,
@@ -186,5 +123,4 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  removed: { textDecorationLine: 'line-through' },
 });

@@ -31,7 +31,12 @@ export function PickerAction({
   return (
     <>
       {remainingCount > 0 && (
-        <Text variant="caption" color="textTertiary" align="center">
+        <Text
+          variant="caption"
+          color="textTertiary"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+        >
           {t('orders.queue.remaining', { count: remainingCount })}
         </Text>
       )}

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useLayout } from '../../../design-system';
+import { Button, useLayout } from '../../../design-system';
 import { useAccount } from '../../../hooks/useAccount';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useOrder } from '../../../hooks/useOrder';
 import type { ScreenProps } from '../../../shared/routes';
 import { OrderQueryContent } from '../../elements/OrderQueryContent';
 import type { OrderViewProps } from '../../elements/OrderSplitView';
+import { isInProgress } from '../../elements/orderText';
 import { Screen } from '../../elements/Screen';
 import { ScrollContent } from '../../elements/ScrollContent';
 import { PickerAction } from './PickerAction';
@@ -24,6 +25,7 @@ export function PickerOrderScreen({
     <PickerOrder
       orderId={route.params.orderId}
       onBack={navigation.goBack}
+      onShowQueue={navigation.popToTop}
       onPacked={route.name === 'OrderPicking' ? openDetail : undefined}
     />
   );
@@ -32,22 +34,28 @@ export function PickerOrderScreen({
 export function PickerOrder({
   orderId,
   onBack,
+  onShowQueue = onBack,
   onPacked,
-}: OrderViewProps & { onPacked?: () => void }) {
+}: OrderViewProps & { onShowQueue?: () => void; onPacked?: () => void }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const query = useOrder(orderId);
   const { data: order } = query;
+  const { pane } = useLayout();
   const isRetailer = useAccount().role === 'retailer';
   const facts = order && [
     order.customerFirstName,
     t(`orders.fulfilment.${order.fulfilment}`),
-    order.readyBy && t('orders.due', { time: formatTime(order.readyBy) }),
+    isInProgress(order) &&
+      order.readyBy &&
+      t('orders.due', { time: formatTime(order.readyBy) }),
   ];
   const hasAction =
     order &&
     (!isRetailer || order.assignedToCaller) &&
     (order.status === 'preparing' || order.allowedActions.includes('complete'));
+  // In a split view the queue is on screen already.
+  const offersQueue = order && !isRetailer && !pane;
 
   return (
     <Screen
@@ -58,7 +66,19 @@ export function PickerOrder({
       }
       subtitle={facts?.filter(Boolean).join(' · ')}
       onBack={onBack}
-      footer={hasAction && <PickerAction order={order} onPacked={onPacked} />}
+      footer={
+        hasAction ? (
+          <PickerAction order={order} onPacked={onPacked} />
+        ) : (
+          offersQueue && (
+            <Button
+              size="lg"
+              label={t('picking.checklist.showQueue')}
+              onPress={onShowQueue}
+            />
+          )
+        )
+      }
     >
       {order ? (
         <PickerChecklist order={order} onRefresh={query.refetch} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SegmentedControl } from '../../../design-system';
+import { SegmentedControl, useLayout } from '../../../design-system';
 import { useAccount } from '../../../hooks/useAccount';
 import { useOrderSelection } from '../../../hooks/useOrderSelection';
 import { ConnectionBadge } from '../../elements/ConnectionBadge';
@@ -15,6 +15,7 @@ const PICKER_TABS = ['preparing', 'packed', 'completed'] as const;
 export function PickerQueueScreen() {
   const { t } = useTranslation();
   const { displayName, storeName } = useAccount();
+  const { isCompact } = useLayout();
   const selection = useOrderSelection();
   const [tab, setTab] = useState<(typeof PICKER_TABS)[number]>('preparing');
   const options = PICKER_TABS.map(value => ({
@@ -25,7 +26,7 @@ export function PickerQueueScreen() {
     <OrderSplitView selection={selection} orderView={PickerOrder}>
       <Screen
         title={t('orders.queue.title')}
-        subtitle={`${displayName} · ${storeName}`}
+        subtitle={isCompact ? displayName : `${displayName} · ${storeName}`}
         actions={
           <>
             <ConnectionBadge />

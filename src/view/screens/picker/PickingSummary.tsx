@@ -1,5 +1,14 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
+import PackageCheck from 'lucide-react-native/icons/package-check';
 import { useTranslation } from 'react-i18next';
-import { ProgressBar, Row, SummaryCard, Text } from '../../../design-system';
+import {
+  Column,
+  Icon,
+  ProgressBar,
+  Row,
+  SummaryCard,
+  Text,
+} from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useServerTime } from '../../../hooks/useServerTime';
 import type { Order } from '../../../shared/api/schema.generated';
@@ -10,42 +19,77 @@ const REFRESH_INTERVAL_MS = 10_000;
 const MINUTE_MS = 60_000;
 
 export function PickingSummary({ order }: { order: Order }) {
+  return (
+    <SummaryCard>
+      {order.status === 'preparing' ? (
+        <PickingProgress order={order} />
+      ) : (
+        <OrderOutcome order={order} />
+      )}
+    </SummaryCard>
+  );
+}
+
+function PickingProgress({ order }: { order: Order }) {
   const { t } = useTranslation();
-  const formatters = useFormatters();
-  const isPicking = order.status === 'preparing';
   const pickedCount = countResolvedItems(order);
   const hasUnavailableItem = order.items.some(item => item.unavailable);
   const progress = t(
     hasUnavailableItem
       ? 'picking.checklist.doneCount'
       : 'orders.progress.pickedCount',
-    {
-      pickedCount,
-      count: order.items.length,
-    },
+    { pickedCount, count: order.items.length },
   );
   return (
-    <SummaryCard>
+    <>
       <Row wrap justify="space-between" gap="sm">
-        <Text testID="order-status" variant="headline" color="onSummary">
-          {isPicking ? progress : t(`orders.status.${order.status}`)}
-        </Text>
+        <StatusText>{progress}</StatusText>
         <Row gap="sm">
-          {isPicking && order.readyBy && <TimeLeft readyBy={order.readyBy} />}
+          {order.readyBy && <TimeLeft readyBy={order.readyBy} />}
           <LateBadge order={order} />
         </Row>
       </Row>
-      {isPicking ? (
-        <ProgressBar
-          fraction={pickedCount / order.items.length}
-          accessibilityLabel={progress}
-        />
-      ) : (
+      <ProgressBar
+        fraction={pickedCount / order.items.length}
+        accessibilityLabel={progress}
+      />
+    </>
+  );
+}
+
+function OrderOutcome({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  return (
+    <Row gap="md">
+      <Icon
+        icon={order.status === 'cancelled' ? CircleX : PackageCheck}
+        size={32}
+        color="accent"
+      />
+      <Column fill>
+        <Row wrap gap="sm">
+          <StatusText>{t(`orders.status.${order.status}`)}</StatusText>
+          <LateBadge order={order} />
+        </Row>
         <Text color="onSummaryMuted">
           {describeProgress(order, t, formatters)}
         </Text>
-      )}
-    </SummaryCard>
+      </Column>
+    </Row>
+  );
+}
+
+function StatusText({ children }: { children: string }) {
+  return (
+    <Text
+      testID="order-status"
+      variant="headline"
+      color="onSummary"
+      maxFontSizeMultiplier={1.4}
+    >
+      {children}
+    </Text>
   );
 }
 

@@ -57,6 +57,7 @@ export function ScanField({ ref, result, onScan }: ScanFieldProps) {
         autoCorrect={false}
         enterKeyHint="enter"
         maxLength={80}
+        maxFontSizeMultiplier={1.4}
         blurOnSubmit={false}
         onPress={() => setIsTyping(true)}
         onSubmitEditing={({ nativeEvent }) => submitCode(nativeEvent.text)}
