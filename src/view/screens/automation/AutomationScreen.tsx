@@ -2,11 +2,14 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
+  Column,
   IconTile,
   ListCard,
   ListRow,
   SectionHeader,
+  SPACING,
   Switch,
   Text,
 } from '../../../design-system';
@@ -74,20 +77,27 @@ function SettingRow({
   const [updateAutomation, { isLoading }] = useUpdateAutomationMutation();
   const title = t(`picking.automation.${name}.title`);
   return (
-    <ListRow
-      leading={<IconTile {...SETTING_TILES[name]} />}
-      title={title}
-      subtitle={t(`picking.automation.${name}.description`)}
-      trailing={
-        <Switch
-          value={value}
-          accessibilityLabel={title}
-          isDisabled={isOffline || isLoading}
-          onChange={isOn =>
-            runAction(() => updateAutomation({ [name]: isOn }).unwrap())
-          }
-        />
-      }
-    />
+    <Column style={styles.setting}>
+      <ListRow
+        leading={<IconTile {...SETTING_TILES[name]} />}
+        title={title}
+
+        trailing={
+          <Switch
+            value={value}
+            accessibilityLabel={title}
+            isDisabled={isOffline || isLoading}
+            onChange={isOn =>
+              runAction(() => updateAutomation({ [name]: isOn }).unwrap())
+            }
+          />
+        }
+      />
+      <Text color="textSecondary">
+        {t(`picking.automation.${name}.description`)}
+      </Text>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({ setting: { paddingBottom: SPACING.md } });

@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { Ref } from 'react';
@@ -20,7 +21,12 @@ import type {
   TimeRange,
 } from '../../../shared/api/schema.generated';
 import { formatRanges, formatWeekday } from './hoursText';
-import { appendRange, MAX_RANGE_COUNT } from './settingsForm';
+import {
+  appendRange,
+  canAppendRange,
+  isOpenAllDay,
+  MAX_RANGE_COUNT,
+} from './timeRanges';
 
 interface DayRowProps {
   ref: Ref<View>;
@@ -84,7 +90,16 @@ export function DayRow({
         </Touchable>
         {!!error && <ErrorText message={error} />}
       </Column>
-      {ranges.length < MAX_RANGE_COUNT ? (
+      {isOpenAllDay(ranges) && (
+        <IconButton
+          variant="plain"
+          icon={Pencil}
+          accessibilityLabel={t('store.hours.editOn', { day })}
+          isDisabled={isDisabled}
+          onPress={onEdit}
+        />
+      )}
+      {canAppendRange(ranges) && (
         <IconButton
           variant="plain"
           icon={Plus}
@@ -92,7 +107,8 @@ export function DayRow({
           isDisabled={isDisabled}
           onPress={addRange}
         />
-      ) : (
+      )}
+      {ranges.length === MAX_RANGE_COUNT && (
         <IconButton
           variant="plain"
           icon={X}

@@ -16,7 +16,7 @@ import {
 } from '../../../design-system';
 import { BUSY_MINUTE_CHOICES } from '../../../config/store';
 import { EndTimeField } from './EndTimeField';
-import type { SectionProps } from './useRowScroll';
+import type { SectionProps } from './sectionProps';
 
 const DEFAULT_BUSY_MINUTES = 20;
 

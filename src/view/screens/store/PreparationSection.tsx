@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, SectionHeader, SelectField } from '../../../design-system';
-import type { SectionProps } from './useRowScroll';
+import type { SectionProps } from './sectionProps';
 
 const MINUTE_CHOICES = [5, 10, 15, 20, 25, 30, 40, 45, 60, 90, 120, 180, 240];
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Column, IconButton, Row, Text } from '../../../design-system';
 import type { TimeRange } from '../../../shared/api/schema.generated';
 import { DateTimeField } from '../../elements/DateTimeField';
-import { appendRange, MAX_RANGE_COUNT } from './settingsForm';
+import { appendRange, canAppendRange } from './timeRanges';
 
 interface RangesEditorProps {
   ranges: TimeRange[];
@@ -56,7 +56,7 @@ export function RangesEditor({ ranges, onChange }: RangesEditorProps) {
       {ranges.length === 0 && (
         <Text color="textSecondary">{t('store.hours.closedAllDay')}</Text>
       )}
-      {ranges.length < MAX_RANGE_COUNT && (
+      {canAppendRange(ranges) && (
         <Button
           variant="secondary"
           icon={Plus}

@@ -17,7 +17,7 @@ import { addDays } from '../../../shared/utils/dateRange';
 import { formatCalendarDate } from '../../../shared/utils/wallClock';
 import { DateTimeField } from '../../elements/DateTimeField';
 import { RangesEditor } from './RangesEditor';
-import { appendRange } from './settingsForm';
+import { appendRange } from './timeRanges';
 
 interface SpecialDateSheetProps {
   initialValue: SpecialDate;

@@ -18,7 +18,7 @@ import { addDays } from '../../../shared/utils/dateRange';
 import { formatCalendarDate } from '../../../shared/utils/wallClock';
 import { formatRanges } from './hoursText';
 import { SpecialDateSheet } from './SpecialDateSheet';
-import type { SectionProps } from './useRowScroll';
+import type { SectionProps } from './sectionProps';
 
 export function SpecialDatesSection({
   settings: { specialDates },

@@ -69,13 +69,13 @@ export function StoreScreen({ navigation }: TabScreenProps<'Store'>) {
       subtitle={query.data && formatStatusDuration(query.data.store)}
       actions={query.data && <StoreStatusBadge store={query.data.store} />}
       footer={
-        query.data && (
+        form.hasChanges && (
           <>
             <FormErrorBanner message={form.errors.root} />
             <ActionButton
               size="lg"
               label={t('common.save')}
-              isDisabled={!form.hasChanges}
+
               isLoading={form.isSaving}
               onPress={submitForm}
             />
@@ -102,7 +102,7 @@ export function StoreScreen({ navigation }: TabScreenProps<'Store'>) {
                 <PreparationSection {...sectionProps} />
                 <ListCard>
                   <ListRow
-                    leading={<IconTile icon={Zap} />}
+                    leading={<IconTile icon={Zap} size={40} />}
                     title={t('store.automation')}
                     subtitle={t('store.automationHint')}
                     onPress={() => navigation.navigate('Automation')}

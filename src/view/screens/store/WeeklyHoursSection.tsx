@@ -16,7 +16,7 @@ import type {
 import { DayRow } from './DayRow';
 import { formatWeekday } from './hoursText';
 import { RangesEditor } from './RangesEditor';
-import type { SectionProps } from './useRowScroll';
+import type { SectionProps } from './sectionProps';
 
 export function WeeklyHoursSection({
   settings: { hours },

@@ -4,12 +4,7 @@ import type {
   Store,
   StoreHours,
   StoreUpdate,
-  TimeRange,
 } from '../../../shared/api/schema.generated';
-import { addHours } from '../../../shared/utils/wallClock';
-
-export const MAX_RANGE_COUNT = 2;
-const DEFAULT_RANGE: TimeRange = { open: '09:00', close: '18:00' };
 
 /** Each key is saved as a whole, or not at all. `until` is a date-time in store time, and null means switched off. */
 export interface Settings {
@@ -79,14 +74,4 @@ export function toStoreUpdate({
       busyUntilLocal: busy?.until,
     }),
   };
-}
-
-/** Appends a range as a starting point: the default for a closed day, and otherwise one after the last. */
-export function appendRange(ranges: TimeRange[]): TimeRange[] {
-  const last = ranges[ranges.length - 1];
-  if (!last) {
-    return [DEFAULT_RANGE];
-  }
-  const open = last.close < '22:00' ? addHours(last.close, 1) : '23:00';
-  return [...ranges, { open, close: addHours(open, 3) }];
 }

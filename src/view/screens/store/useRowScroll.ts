@@ -1,19 +1,7 @@
-import { useRef, type Ref } from 'react';
+import { useRef } from 'react';
 import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { SPACING } from '../../../design-system';
-import type { Settings, SettingsChanges } from './settingsForm';
-import type { RowErrors } from './useSettingsForm';
-
-/** The props of each section of the settings form. */
-export interface SectionProps {
-  settings: Settings;
-  errors: RowErrors;
-  today: string;
-  isDisabled: boolean;
-  onChange: (changes: SettingsChanges) => void;
-  getRowRef: (row: string) => Ref<View>;
-}
 
 /** Scrolls to a row that was registered through `getRowRef`. `contentRef` wraps all the rows. */
 export function useRowScroll() {
