@@ -43,7 +43,7 @@ test('the preview shows new, changed and skipped rows, and saves nothing', async
   await expect(app.getByText('Price: $0.35 → $0.40')).toBeVisible();
   await app.getByRole('tab', { name: 'Skipped' }).click();
   await expect(app.getByText('Price “free” isn’t a number.')).toBeVisible();
-  await expect(app.getByText('Row 4 · R1')).toBeVisible();
+  await expect(app.getByText('Row 4 · SKU R1')).toBeVisible();
   expect(await findProduct(backend, store, 'T1')).toBeUndefined();
 });
 
@@ -141,7 +141,9 @@ test('every row can be reached, beyond the first page', async ({ app }) => {
 
   await expect(async () => {
     await app.mouse.wheel(0, 5000);
-    await expect(app.getByText('Row 121 · T119')).toBeVisible({ timeout: 500 });
+    await expect(app.getByText('Row 121 · SKU T119')).toBeVisible({
+      timeout: 500,
+    });
   }).toPass();
 });
 

@@ -111,7 +111,7 @@ export const catalog = {
   },
   row: {
     caption: 'Row {{rowNumber}}',
-    captionWithSku: 'Row {{rowNumber}} · {{sku}}',
+    captionWithSku: 'Row {{rowNumber}} · SKU {{sku}}',
     unnamed: 'No name',
     stock: '{{count, number}} in stock',
     noStock: 'No count',

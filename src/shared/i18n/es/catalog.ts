@@ -115,7 +115,7 @@ export const catalog = {
   },
   row: {
     caption: 'Fila {{rowNumber}}',
-    captionWithSku: 'Fila {{rowNumber}} · {{sku}}',
+    captionWithSku: 'Fila {{rowNumber}} · SKU {{sku}}',
     unnamed: 'Sin nombre',
     stock: '{{count, number}} en stock',
     noStock: 'Sin cantidad',

@@ -1,6 +1,10 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import Moon from 'lucide-react-native/icons/moon';
+import PackageX from 'lucide-react-native/icons/package-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../design-system';
+import { IconTile, ListRow } from '../../../design-system';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import type { Product } from '../../../shared/api/schema.generated';
 import { getProductStatus } from '../../../shared/products/productStatus';
@@ -13,16 +17,25 @@ const AVAILABILITY_BY_STATUS = {
   outOfStock: undefined,
 } as const;
 
+const STATUS_TILES = {
+  onSale: { icon: CircleCheck, tone: 'success' },
+  outOfStock: { icon: PackageX, tone: 'danger' },
+  offUntilTomorrow: { icon: Moon, tone: 'violet' },
+  off: { icon: CircleOff, tone: 'danger' },
+} as const;
+
 export function AvailabilityRow({ product }: { product: Product }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const status = getProductStatus(product);
   const closeSheet = () => setIsSheetOpen(false);
   return (
     <>
       <ListRow
+        leading={<IconTile {...STATUS_TILES[status]} />}
         title={t('inventory.availability.title')}
-        subtitle={t(`inventory.status.${getProductStatus(product)}`)}
+        subtitle={t(`inventory.status.${status}`)}
         isDisabled={isOffline}
         onPress={() => setIsSheetOpen(true)}
       />
@@ -30,7 +43,7 @@ export function AvailabilityRow({ product }: { product: Product }) {
         <AvailabilitySheet
           productIds={[product.id]}
           subtitle={product.name}
-          current={AVAILABILITY_BY_STATUS[getProductStatus(product)]}
+          current={AVAILABILITY_BY_STATUS[status]}
           onSwitched={closeSheet}
           onClose={closeSheet}
         />

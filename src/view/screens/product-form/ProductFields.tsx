@@ -1,7 +1,15 @@
 import { useMemo } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, Column, Row, useLayout } from '../../../design-system';
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  ChipGroup,
+  Column,
+  Row,
+  SPACING,
+  useLayout,
+} from '../../../design-system';
 import { useAccount } from '../../../hooks/useAccount';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useProducts } from '../../../hooks/useProducts';
@@ -59,11 +67,11 @@ function useValidators() {
 export function ProductFields({ form }: ProductFieldsProps) {
   const { t } = useTranslation();
   const { currency } = useAccount();
-  const { isCompact } = useLayout();
+  const { hasLargeText } = useLayout();
   const { validateRequired, validatePrice, validateStockCount } =
     useValidators();
   const { control } = form;
-  const Pair = isCompact ? Column : Row;
+  const Pair = hasLargeText ? Column : Row;
   const getNextKeyProps = (nextField: keyof ProductFormValues) =>
     ({
       enterKeyHint: 'next',
@@ -72,66 +80,70 @@ export function ProductFields({ form }: ProductFieldsProps) {
     }) as const;
   return (
     <>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('inventory.form.name')}
-        rules={{ validate: validateRequired }}
-        {...getNextKeyProps('sku')}
-      />
-      <FormTextField
-        control={control}
-        name="sku"
-        label={t('inventory.form.sku')}
-        hint={t('inventory.form.skuHint')}
-        rules={{ validate: validateRequired }}
-        {...CODE_INPUT}
-        {...getNextKeyProps('price')}
-      />
-      <Pair gap="md" align="stretch">
-        <Column fill={!isCompact}>
-          <FormTextField
-            control={control}
-            name="price"
-            label={t('inventory.form.price', { currency: currency.code })}
-            inputMode="decimal"
-            rules={{ validate: validatePrice }}
-            {...getNextKeyProps('stockCount')}
-          />
-        </Column>
-        <Column fill={!isCompact}>
-          <FormTextField
-            control={control}
-            name="stockCount"
-            label={t('inventory.form.stockCount')}
-            inputMode="numeric"
-            rules={{ validate: validateStockCount }}
-            {...getNextKeyProps('category')}
-          />
-        </Column>
-      </Pair>
-      <FormTextField
-        control={control}
-        name="category"
-        label={t('inventory.form.category')}
-        {...getNextKeyProps('barcode')}
-      />
-      <CategorySuggestions form={form} />
-      <FormTextField
-        control={control}
-        name="barcode"
-        label={t('inventory.form.barcode')}
-        {...CODE_INPUT}
-        {...getNextKeyProps('aisle')}
-      />
-      <FormTextField
-        control={control}
-        name="aisle"
-        label={t('inventory.form.aisle')}
-        hint={t('inventory.form.aisleHint')}
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
+      <Card style={styles.card}>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('inventory.form.name')}
+          rules={{ validate: validateRequired }}
+          {...getNextKeyProps('sku')}
+        />
+        <FormTextField
+          control={control}
+          name="sku"
+          label={t('inventory.form.sku')}
+          hint={t('inventory.form.skuHint')}
+          rules={{ validate: validateRequired }}
+          {...CODE_INPUT}
+          {...getNextKeyProps('price')}
+        />
+        <Pair gap="md" align="stretch">
+          <Column fill={!hasLargeText}>
+            <FormTextField
+              control={control}
+              name="price"
+              label={t('inventory.form.price', { currency: currency.code })}
+              inputMode="decimal"
+              rules={{ validate: validatePrice }}
+              {...getNextKeyProps('stockCount')}
+            />
+          </Column>
+          <Column fill={!hasLargeText}>
+            <FormTextField
+              control={control}
+              name="stockCount"
+              label={t('inventory.form.stockCount')}
+              inputMode="numeric"
+              rules={{ validate: validateStockCount }}
+              {...getNextKeyProps('category')}
+            />
+          </Column>
+        </Pair>
+      </Card>
+      <Card style={styles.card}>
+        <FormTextField
+          control={control}
+          name="category"
+          label={t('inventory.form.category')}
+          {...getNextKeyProps('barcode')}
+        />
+        <CategorySuggestions form={form} />
+        <FormTextField
+          control={control}
+          name="barcode"
+          label={t('inventory.form.barcode')}
+          {...CODE_INPUT}
+          {...getNextKeyProps('aisle')}
+        />
+        <FormTextField
+          control={control}
+          name="aisle"
+          label={t('inventory.form.aisle')}
+          hint={t('inventory.form.aisleHint')}
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+      </Card>
     </>
   );
 }
@@ -170,3 +182,5 @@ function CategorySuggestions({ form }: ProductFieldsProps) {
     )
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACING.lg } });

@@ -115,8 +115,12 @@ function ProductForm({
             change={photoChange}
             onChange={setPhotoChange}
           />
-          {product && <AvailabilityRow product={product} />}
         </ListCard>
+        {product && (
+          <ListCard>
+            <AvailabilityRow product={product} />
+          </ListCard>
+        )}
         <ProductFields form={form} />
       </FormContent>
       <DiscardChangesGuard

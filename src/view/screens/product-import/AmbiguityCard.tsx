@@ -1,16 +1,9 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useTranslation } from 'react-i18next';
-import {
-  Column,
-  Icon,
-  ListCard,
-  ListRow,
-  SummaryCard,
-  Text,
-  useAnnouncement,
-} from '../../../design-system';
+import { ListCard, ListRow, useAnnouncement } from '../../../design-system';
 import type { ImportAmbiguity } from '../../../shared/api/schema.generated';
 import { ColumnOption } from './ColumnOption';
+import { HeadlineCard } from './HeadlineCard';
 import {
   assignColumn,
   listReadings,
@@ -20,15 +13,7 @@ import {
 function Question({ title, message }: { title: string; message: string }) {
   useAnnouncement(title);
   return (
-    <SummaryCard>
-      <Column gap="sm">
-        <Icon icon={CircleQuestionMark} size={28} color="accent" />
-        <Text role="heading" variant="headline" color="onSummary">
-          {title}
-        </Text>
-        <Text color="onSummaryMuted">{message}</Text>
-      </Column>
-    </SummaryCard>
+    <HeadlineCard icon={CircleQuestionMark} title={title} message={message} />
   );
 }
 

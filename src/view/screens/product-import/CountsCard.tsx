@@ -30,7 +30,11 @@ export function CountsCard({
               aria-label={`${label}: ${formatNumber(count)}`}
               style={styles.figure}
             >
-              <Text variant="figure" color="onSummary">
+              <Text
+                variant="figure"
+                color="onSummary"
+                maxFontSizeMultiplier={1.4}
+              >
                 {formatNumber(count)}
               </Text>
               <Text variant="caption" color="onSummaryMuted">
@@ -45,4 +49,4 @@ export function CountsCard({
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1 } });
+const styles = StyleSheet.create({ figure: { flexGrow: 1, minWidth: '22%' } });

@@ -6,19 +6,16 @@ import Tags from 'lucide-react-native/icons/tags';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
-  Column,
-  Icon,
   IconTile,
   ListCard,
   ListRow,
   SectionHeader,
-  SummaryCard,
-  Text,
 } from '../../../design-system';
 import { ActionButton } from '../../elements/ActionButton';
 import { Screen } from '../../elements/Screen';
 import { ScrollContent } from '../../elements/ScrollContent';
 import { ExportCard } from './ExportCard';
+import { HeadlineCard } from './HeadlineCard';
 import { ProgressCard } from './ProgressCard';
 import { useFileUpload, type UploadedFile } from './useFileUpload';
 
@@ -82,15 +79,11 @@ export function FileStep({ onUploaded, onBack }: FileStepProps) {
       }
     >
       <ScrollContent>
-        <SummaryCard>
-          <Column gap="sm">
-            <Icon icon={FileUp} size={28} color="accent" />
-            <Text role="heading" variant="headline" color="onSummary">
-              {t('catalog.start.heading')}
-            </Text>
-            <Text color="onSummaryMuted">{t('catalog.start.message')}</Text>
-          </Column>
-        </SummaryCard>
+        <HeadlineCard
+          icon={FileUp}
+          title={t('catalog.start.heading')}
+          message={t('catalog.start.message')}
+        />
         <SectionHeader title={t('catalog.start.sourcesTitle')} />
         <ListCard>
           {FILE_KINDS.map(({ kind, icon, tone }) => (

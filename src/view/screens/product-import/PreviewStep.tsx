@@ -151,7 +151,6 @@ export function PreviewStep({
         ) : (
           <Button
             size="lg"
-            variant="secondary"
             label={t('catalog.chooseAnotherFile')}
             isLoading={isPreviewing}
             onPress={onBack}

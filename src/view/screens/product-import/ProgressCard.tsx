@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import {
   Column,
   ProgressBar,
   Row,
+  Skeleton,
   SummaryCard,
   Text,
   useAnnouncement,
@@ -28,7 +29,12 @@ export function ProgressCard({ title, message, fraction }: ProgressCardProps) {
         <Column gap="md">
           <Row gap="sm">
             <Column fill>
-              <Text role="heading" variant="headline" color="onSummary">
+              <Text
+                role="heading"
+                variant="headline"
+                color="onSummary"
+                maxFontSizeMultiplier={1.4}
+              >
                 {title}
               </Text>
             </Column>
@@ -46,6 +52,9 @@ export function ProgressCard({ title, message, fraction }: ProgressCardProps) {
           <Text color="onSummaryMuted">{message}</Text>
         </Column>
       </SummaryCard>
+      <View aria-hidden>
+        <Skeleton shapes={['rows']} />
+      </View>
     </ScrollContent>
   );
 }

@@ -1,9 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Column,
   IconTile,
+  Row,
+  SPACING,
   Text,
   useAnnouncement,
 } from '../../../design-system';
@@ -46,12 +49,14 @@ export function ResultStep({
       }
     >
       <ScrollContent>
-        <Column align="center" gap="sm">
-          <IconTile icon={CircleCheck} tone="success" size={64} isRound />
-          <Text role="heading" variant="title" align="center">
-            {t('catalog.result.heading')}
-          </Text>
-        </Column>
+        <Row gap="md" style={styles.heading}>
+          <IconTile icon={CircleCheck} tone="success" isRound />
+          <Column fill>
+            <Text role="heading" variant="title">
+              {t('catalog.result.heading')}
+            </Text>
+          </Column>
+        </Row>
         <CountsCard
           overline={t(`catalog.sources.${preview.source}`)}
           figures={WRITTEN_OUTCOMES.map(outcome => ({
@@ -77,3 +82,5 @@ export function ResultStep({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ heading: { padding: SPACING.xs } });
