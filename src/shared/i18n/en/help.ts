@@ -15,7 +15,7 @@ export const help = {
   appearance: 'Appearance',
   themes: { system: 'Auto', light: 'Light', dark: 'Dark' },
   language: 'Language',
-  languages: { system: 'System', en: 'English', es: 'Español' },
+  languages: { system: 'Auto', en: 'English', es: 'Español' },
   about: 'About',
   version: 'Pickbay {{version}}',
   signOut: {
@@ -25,10 +25,9 @@ export const help = {
   },
   support: {
     subject: 'Subject',
-    subjectPlaceholder: 'What do you need help with?',
+    subjectPlaceholder: 'In a few words',
     message: 'Message',
-    messagePlaceholder:
-      'Tell us what happened. Add the order number if there is one.',
+    messagePlaceholder: 'What happened, and on which order?',
     replyHint: 'We’ll reply to {{email}}',
     send: 'Send message',
     sent: 'Message sent. Your ticket is #{{number}}',

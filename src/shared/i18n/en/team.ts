@@ -86,7 +86,7 @@ export const team = {
         'Drivers deliver the orders you assign. They don’t need an account.',
     },
     name: 'Name',
-    namePlaceholder: 'First and last name',
+    namePlaceholder: 'Full name',
     nameRequired: 'Enter their name.',
     phone: 'Phone',
     phonePlaceholder: 'Mobile number',

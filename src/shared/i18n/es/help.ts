@@ -15,7 +15,7 @@ export const help = {
   appearance: 'Apariencia',
   themes: { system: 'Auto', light: 'Claro', dark: 'Oscuro' },
   language: 'Idioma',
-  languages: { system: 'Sistema', en: 'English', es: 'Español' },
+  languages: { system: 'Auto', en: 'English', es: 'Español' },
   about: 'Acerca de',
   version: 'Pickbay {{version}}',
   signOut: {
@@ -25,10 +25,9 @@ export const help = {
   },
   support: {
     subject: 'Asunto',
-    subjectPlaceholder: '¿En qué te ayudamos?',
+    subjectPlaceholder: 'En pocas palabras',
     message: 'Mensaje',
-    messagePlaceholder:
-      'Cuéntanos qué pasó. Añade el número de pedido si lo hay.',
+    messagePlaceholder: '¿Qué pasó y en qué pedido?',
     replyHint: 'Te responderemos a {{email}}',
     send: 'Enviar mensaje',
     sent: 'Mensaje enviado. Tu consulta es la #{{number}}',

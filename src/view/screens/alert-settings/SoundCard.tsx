@@ -32,7 +32,11 @@ export function SoundCard() {
           <Text variant="overline" color="accent">
             {t('alerts.sound.heading')}
           </Text>
-          <Text variant="headline" color="onSummary">
+          <Text
+            variant="headline"
+            color="onSummary"
+            maxFontSizeMultiplier={1.4}
+          >
             {t(`alerts.sound.${role}`)}
           </Text>
           <Text color="onSummaryMuted">{t('alerts.sound.hint')}</Text>

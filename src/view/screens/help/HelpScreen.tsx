@@ -6,8 +6,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { APP_VERSION } from '../../../config';
 import {
-  Avatar,
-  Badge,
   IconTile,
   ListCard,
   ListRow,
@@ -18,6 +16,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import type { ScreenProps } from '../../../shared/routes';
 import { Screen } from '../../elements/Screen';
 import { ScrollContent } from '../../elements/ScrollContent';
+import { AccountCard } from './AccountCard';
 import { LanguageChoice } from './LanguageChoice';
 import { SignOutButton } from './SignOutButton';
 import { ThemeChoice } from './ThemeChoice';
@@ -37,11 +36,11 @@ type Link = (typeof ACCOUNT_LINKS | typeof LEGAL_LINKS)[number];
 
 export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
   const { t } = useTranslation();
-  const { displayName, email, role, storeName } = useAccount();
+  const { storeName } = useAccount();
   const renderLink = ({ route, icon, tone }: Link) => (
     <ListRow
       key={route}
-      leading={<IconTile icon={icon} tone={tone} size={40} />}
+      leading={<IconTile icon={icon} tone={tone} />}
       title={t(`help.links.${route}.title`)}
       subtitle={t(`help.links.${route}.hint`)}
       onPress={() => navigation.navigate(route)}
@@ -54,14 +53,7 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
       onBack={navigation.goBack}
     >
       <ScrollContent>
-        <ListCard>
-          <ListRow
-            leading={<Avatar name={displayName} />}
-            title={displayName}
-            subtitle={email}
-            trailing={<Badge tone="info" label={t(`common.roles.${role}`)} />}
-          />
-        </ListCard>
+        <AccountCard />
         <ListCard>{ACCOUNT_LINKS.map(renderLink)}</ListCard>
         <SectionHeader title={t('help.appearance')} />
         <ThemeChoice />

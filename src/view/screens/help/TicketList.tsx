@@ -1,22 +1,38 @@
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Badge,
   Button,
-  EmptyState,
+  Card,
+  IconTile,
   ListCard,
   ListRow,
+  Row,
   Sheet,
   Text,
 } from '../../../design-system';
+import { useAccount } from '../../../hooks/useAccount';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { SupportTicket } from '../../../shared/api/schema.generated';
 import { useListTicketsInfiniteQuery } from '../../../shared/redux/supportApi';
 import { QueryContent } from '../../elements/QueryContent';
 
+function TicketStateBadge({ ticket: { state } }: { ticket: SupportTicket }) {
+  const { t } = useTranslation();
+  return (
+    <Badge
+      dot="static"
+      tone={state === 'open' ? 'info' : 'neutral'}
+      label={t(`help.tickets.states.${state}`)}
+    />
+  );
+}
+
 export function TicketList() {
   const { t } = useTranslation();
+  const { email } = useAccount();
   const { formatDate, formatTime } = useFormatters();
   // Closing a ticket sends no stream event.
   const query = useListTicketsInfiniteQuery(undefined, {
@@ -34,11 +50,13 @@ export function TicketList() {
     <QueryContent query={query} skeleton={['rows']}>
       {({ pages }) =>
         pages[0].items.length === 0 ? (
-          <EmptyState
-            icon={MessageSquare}
-            title={t('help.tickets.emptyTitle')}
-            message={t('help.tickets.emptyMessage')}
-          />
+          <ListCard>
+            <ListRow
+              leading={<IconTile icon={MessageSquare} />}
+              title={t('help.tickets.emptyTitle')}
+              subtitle={t('help.tickets.emptyMessage')}
+            />
+          </ListCard>
         ) : (
           <>
             <ListCard>
@@ -49,13 +67,7 @@ export function TicketList() {
                     key={ticket.id}
                     title={ticket.subject}
                     subtitle={formatReference(ticket)}
-                    trailing={
-                      <Badge
-                        dot="static"
-                        tone={ticket.state === 'open' ? 'info' : 'neutral'}
-                        label={t(`help.tickets.states.${ticket.state}`)}
-                      />
-                    }
+                    trailing={<TicketStateBadge ticket={ticket} />}
                     onPress={() => setShownTicket(ticket)}
                   />
                 ))}
@@ -74,7 +86,21 @@ export function TicketList() {
                 subtitle={formatReference(shownTicket)}
                 onClose={() => setShownTicket(undefined)}
               >
-                <Text selectable>{shownTicket.message}</Text>
+                <Card>
+                  <Text selectable>{shownTicket.message}</Text>
+                </Card>
+                <Row wrap gap="sm">
+                  <TicketStateBadge ticket={shownTicket} />
+                  {shownTicket.state === 'open' && (
+                    <Text
+                      variant="caption"
+                      color="textTertiary"
+                      style={styles.hint}
+                    >
+                      {t('help.support.replyHint', { email })}
+                    </Text>
+                  )}
+                </Row>
               </Sheet>
             )}
           </>
@@ -83,3 +109,5 @@ export function TicketList() {
     </QueryContent>
   );
 }
+
+const styles = StyleSheet.create({ hint: { maxWidth: '100%' } });

@@ -2,16 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
-  AppMark,
   Button,
   Column,
   PageBackground,
   Row,
-  SPACING,
   Text,
 } from '../../../design-system';
 import type { ScreenProps } from '../../../shared/routes';
 import { FormContent } from '../../elements/ScrollContent';
+import { Brand } from './Brand';
 import { SignInForm } from './SignInForm';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
@@ -27,15 +26,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       <PageBackground />
       <FormContent>
         <Column gap="md" style={styles.content}>
-          <Column align="center" gap="xs" style={styles.brand}>
-            <AppMark />
-            <Text role="heading" variant="figure" style={styles.name}>
-              {t('common.appName')}
-            </Text>
-            <Text color="textSecondary" align="center">
-              {t('signIn.tagline')}
-            </Text>
-          </Column>
+          <Brand />
           <SignInForm
             onForgotPassword={email =>
               navigation.navigate('ForgotPassword', { email })
@@ -45,16 +36,18 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
             <Text variant="caption" color="textTertiary">
               {t('signIn.partnersOnly')}
             </Text>
-            <Button
-              variant="link"
-              label={t('signIn.terms')}
-              onPress={() => navigation.navigate('Terms')}
-            />
-            <Button
-              variant="link"
-              label={t('signIn.privacy')}
-              onPress={() => navigation.navigate('Privacy')}
-            />
+            <Row gap="sm">
+              <Button
+                variant="link"
+                label={t('signIn.terms')}
+                onPress={() => navigation.navigate('Terms')}
+              />
+              <Button
+                variant="link"
+                label={t('signIn.privacy')}
+                onPress={() => navigation.navigate('Privacy')}
+              />
+            </Row>
           </Row>
         </Column>
       </FormContent>
@@ -65,6 +58,4 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { width: '100%', maxWidth: 460, alignSelf: 'center' },
-  brand: { paddingTop: SPACING.xxl, paddingBottom: SPACING.lg },
-  name: { marginTop: SPACING.md },
 });

@@ -20,7 +20,6 @@ import { useListMemberOrdersQuery } from '../../../shared/redux/teamApi';
 import { OrderStatusBadge } from '../../elements/OrderStatusBadge';
 import { QueryContent } from '../../elements/QueryContent';
 import { canTakeOrders } from '../../elements/memberState';
-import { MemberStateBadge } from '../../elements/MemberStateBadge';
 import { RowSpinner } from './RowSpinner';
 
 interface ReassignOrdersSheetProps {
@@ -105,12 +104,17 @@ export function ReassignOrdersSheet({
                       key={candidate.id}
                       leading={<Avatar name={candidate.name} />}
                       title={candidate.name}
+                      subtitle={
+                        candidate.openOrderCount > 0
+                          ? t('team.workload', {
+                              count: candidate.openOrderCount,
+                            })
+                          : t('team.states.free')
+                      }
                       trailing={
                         candidate.id === pendingAssigneeId ? (
                           <RowSpinner />
-                        ) : (
-                          <MemberStateBadge member={candidate} />
-                        )
+                        ) : undefined
                       }
                       isDisabled={isOffline || pendingAssigneeId !== undefined}
                       onPress={() => reassignOrders(orders, candidate)}
