@@ -4,7 +4,22 @@ import {
   setPasswordFromMail,
 } from '../support/accounts';
 import { expect } from '../support/fixtures';
+import { failRequests, goOffline } from '../support/network';
 import { defineScene } from './defineScene';
+
+defineScene('forgot-password-empty', async ({ page }) => {
+  await page.goto('/forgot-password');
+  await expect(page.getByText('Send reset link')).toBeVisible();
+  return page;
+});
+
+defineScene('forgot-password-failed', async ({ page }) => {
+  await failRequests(page);
+  await page.goto('/forgot-password?email=maria@example.test');
+  await page.getByRole('button', { name: 'Send reset link' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  return page;
+});
 
 defineScene('forgot-password-invalid', async ({ page }) => {
   await page.goto('/forgot-password?email=maria');
@@ -17,6 +32,13 @@ defineScene('forgot-password-sent', async ({ page, store }) => {
   await page.goto(`/forgot-password?email=${store.retailer.email}`);
   await page.getByRole('button', { name: 'Send reset link' }).click();
   await expect(page.getByText('Check your email')).toBeVisible();
+  return page;
+});
+
+defineScene('change-password-offline', async ({ store, openApp }) => {
+  const page = await openApp(store.retailer, 'retailer', '/help/password');
+  await expect(page.getByLabel('New password')).toBeVisible();
+  await goOffline(page);
   return page;
 });
 

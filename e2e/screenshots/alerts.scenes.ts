@@ -30,6 +30,15 @@ defineScene('alert-permission-denied', async ({ store, openApp }) => {
   return page;
 });
 
+defineScene('alert-battery-saving', async ({ store, openApp }) => {
+  const page = await openApp(store.retailer, 'retailer');
+  await relaunchApp(page, ({ power }) => {
+    power.hasBatteryExemption = false;
+  });
+  await expect(page.getByRole('button', { name: 'Fix' })).toBeVisible();
+  return page;
+});
+
 defineScene('alert-pending-order', async ({ backend, store, openApp }) => {
   await backend.placeOrder(store);
   await backend.placeOrder(store, { customerFirstName: 'Tom' });

@@ -44,6 +44,13 @@ defineScene('support-ticket', async context => {
   await expect(page.getByRole('dialog')).toBeVisible();
   return page;
 });
+defineScene('support-discard', async context => {
+  const page = await openTickets(context);
+  await page.getByLabel('Subject').fill('Scanner');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  return page;
+});
 defineScene('support-invalid', async ({ store, openApp }) => {
   const page = await openApp(store.retailer, 'retailer', '/help/support');
   await page.getByRole('button', { name: 'Send message' }).click();

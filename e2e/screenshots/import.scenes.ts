@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect } from '../support/fixtures';
 import { chooseFile, confirmImport, IMPORT_PATH } from '../support/importFile';
+import { failRequests, goOffline, stallRequests } from '../support/network';
 import { defineScene, type SceneContext } from './defineScene';
 
 const MIXED_FILE = `Name,SKU,Price,Stock,Category
@@ -42,7 +43,7 @@ function defineFileScene(
 defineScene('import-start', openImport);
 defineScene('import-uploading', async context => {
   const page = await openImport(context);
-  await page.route('**/products/imports', () => undefined);
+  await stallRequests(page, '**/products/imports');
   await chooseFile(page, MIXED_FILE);
   await expect(page.getByRole('progressbar')).toBeVisible();
   return page;
@@ -51,7 +52,7 @@ defineFileScene('failed', 'Name,Price\n"Tea,1\n', 'quotation mark');
 defineFileScene('preview', MIXED_FILE, 'New products');
 defineFileScene('offline', MIXED_FILE, 'Offline, showing', async page => {
   await expect(page.getByText('Row 2')).toBeVisible();
-  await page.context().setOffline(true);
+  await goOffline(page);
 });
 defineFileScene('changed', MIXED_FILE, 'Row 9', page =>
   page.getByRole('tab', { name: 'Changed' }).click(),
@@ -62,6 +63,14 @@ defineFileScene('skipped', MIXED_FILE, 'Row 11', page =>
 defineFileScene('all-rows', MIXED_FILE, 'Carrots', page =>
   page.getByRole('button', { name: 'See all' }).click(),
 );
+defineScene('import-rows-failed', async context => {
+  const page = await openImport(context);
+  await failRequests(page, '**/rows?*');
+  await chooseFile(page, MIXED_FILE);
+  await page.getByRole('button', { name: 'See all' }).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  return page;
+});
 defineFileScene('unchanged', 'SKU,Price\n1180,1.90\n', 'nothing to add');
 defineFileScene('invalid', 'Name,Price\nTea,2\n', 'Enter a', confirmImport);
 defineFileScene('unknown-columns', UNKNOWN_HEADERS_FILE, 'Which column');
@@ -70,7 +79,7 @@ defineFileScene('column-sheet', UNKNOWN_HEADERS_FILE, 'Column for', page =>
 );
 defineFileScene('ambiguous-price', 'Name;Price\nHam;1,800\n', 'What does');
 defineFileScene('saving', MIXED_FILE, '60%', async page => {
-  await page.route('**/confirmation', () => undefined);
+  await stallRequests(page, '**/confirmation');
   await page.route('**/progress', route =>
     route.fulfill({ json: { percent: 60 } }),
   );

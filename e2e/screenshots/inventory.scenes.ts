@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from '../support/fixtures';
+import { failRequests } from '../support/network';
 import {
   defineScene,
   defineScreenScenes,
@@ -60,6 +62,29 @@ defineScene('inventory-selection', async context => {
   const page = await openInventory(context);
   await page.getByRole('button', { name: 'Select' }).click();
   await page.getByRole('checkbox', { name: 'Banana' }).click();
+  return page;
+});
+
+defineScene('product-add', context =>
+  openInventory(context, '/inventory/product'),
+);
+
+defineScene('product-missing', async ({ store, openApp }) => {
+  const page = await openApp(
+    store.retailer,
+    'retailer',
+    `/inventory/product?productId=${randomUUID()}`,
+  );
+  await expect(page.getByText('This product is gone')).toBeVisible();
+  return page;
+});
+
+defineScene('product-save-failed', async context => {
+  const page = await openProduct(context);
+  await page.getByLabel('Stock count').fill('12');
+  await failRequests(page);
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
   return page;
 });
 

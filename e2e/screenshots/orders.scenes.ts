@@ -63,3 +63,5 @@ defineScene('history-no-match', async context => {
   await expect(page.getByText('No matching orders')).toBeVisible();
   return page;
 });
+
+defineScene('history-empty', context => openOrders(context, '/history', []));

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import type {
   AccountRole,
   OrderItemUpdate,
@@ -73,6 +74,56 @@ defineScreenScenes('order', context =>
 defineOrderScene('order-pending', { role: 'retailer', status: 'pending' });
 defineOrderScene('order-accepted', { role: 'retailer', status: 'accepted' });
 defineOrderScene('order-cancelled', { role: 'retailer', status: 'cancelled' });
+defineOrderScene('order-dispatched', {
+  role: 'retailer',
+  status: 'dispatched',
+});
+defineOrderScene('order-completed', { role: 'retailer', status: 'completed' });
+defineOrderScene('order-cancellation', { role: 'retailer' }, ['Cancel order']);
+defineScene('order-missing', async ({ store, openApp }) => {
+  const page = await openApp(store.picker, 'picker', `/orders/${randomUUID()}`);
+  await expect(page.getByText('This order isn’t available')).toBeVisible();
+  return page;
+});
+defineScene('order-assignment-empty', async context => {
+  const { backend, store } = context;
+  const asRetailer = await backend.signIn(store.retailer, 'retailer');
+  await asRetailer('PATCH', `/team/${store.driver.memberId}`, {
+    active: false,
+  });
+  const page = await openOrder(context, { role: 'retailer' });
+  await getButton(page, 'Assign driver').last().click();
+  await expect(getButton(page, 'Go to Team')).toBeVisible();
+  return page;
+});
+defineScene('order-substitute-no-match', async context => {
+  const page = await openOrder(context, {
+    role: 'retailer',
+    avocados: 'unavailable',
+  });
+  await getButton(page, 'Substitute').click();
+  await page.getByLabel('Search all products').fill('quince');
+  await expect(page.getByText('No match in stock')).toBeVisible();
+  return page;
+});
+defineScene(
+  'order-found-quantity-invalid',
+  async ({ backend, store, openApp }) => {
+    const order = await backend.createOrder(store, 'accepted', {
+      items: [{ productId: store.products[2].id, qty: 40 }],
+    });
+    const page = await openApp(
+      store.retailer,
+      'retailer',
+      `/orders/${order.id}`,
+    );
+    await getButton(page, 'Options for Ripe avocado').click();
+    await page.getByRole('button', { name: 'Found fewer' }).click();
+    await getButton(page, 'Save changes').click();
+    await expect(page.getByText('Enter a number from 1 to 39.')).toBeVisible();
+    return page;
+  },
+);
 defineOrderScene('order-assignment', { role: 'retailer', status: 'accepted' }, [
   'Assign picker',
 ]);
@@ -117,6 +168,15 @@ defineScreenScenes('checklist', async context => {
 defineOrderScene('checklist-item-options', { role: 'picker' }, [
   'Options for Ripe avocado',
 ]);
+defineScene('checklist-last-item', async ({ backend, store, openApp }) => {
+  const order = await backend.createOrder(store, 'preparing', {
+    items: [{ productId: store.products[2].id, qty: 1 }],
+  });
+  const page = await openApp(store.picker, 'picker', `/orders/${order.id}`);
+  await getButton(page, 'Options for Ripe avocado').click();
+  await expect(getButton(page, 'Cancel order')).toBeVisible();
+  return page;
+});
 defineOrderScene('checklist-packed', { role: 'picker', status: 'packed' });
 defineScene('checklist-wrong-scan', async context => {
   const page = await openOrder(context, {

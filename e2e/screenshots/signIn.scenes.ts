@@ -1,4 +1,6 @@
+import { submitSignIn } from '../support/accounts';
 import { expect } from '../support/fixtures';
+import { API_REQUESTS, stallRequests } from '../support/network';
 import { defineScene } from './defineScene';
 
 defineScene('sign-in-empty', async ({ page }) => {
@@ -14,12 +16,20 @@ defineScene('sign-in-invalid', async ({ page }) => {
 });
 
 defineScene('sign-in-failed', async ({ page, store }) => {
-  await page.goto('/sign-in');
-  await page.getByLabel('Email').fill(store.picker.email);
-  await page
-    .getByLabel('Password', { exact: true })
-    .fill(store.picker.password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await submitSignIn(page, store.picker, 'Retailer');
   await expect(page.getByText('This login is for pickers')).toBeVisible();
+  return page;
+});
+
+defineScene('sign-in-loading', async ({ page, store }) => {
+  await stallRequests(page);
+  await submitSignIn(page, store.retailer, 'Retailer');
+  return page;
+});
+
+defineScene('sign-in-offline', async ({ page, store }) => {
+  await page.route(API_REQUESTS, route => route.abort());
+  await submitSignIn(page, store.retailer, 'Retailer');
+  await expect(page.getByRole('alert')).toBeVisible();
   return page;
 });

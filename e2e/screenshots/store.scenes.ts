@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Store, StoreUpdate } from '../../src/shared/api/schema.generated';
 import { addDays } from '../../src/shared/utils/dateRange';
 import { expect } from '../support/fixtures';
+import { failRequests } from '../support/network';
 import { enterHours, OVERLAPPING_RANGES } from '../support/storeSettings';
 import {
   defineScene,
@@ -55,6 +56,21 @@ function defineSheetScene(
 defineScreenScenes('store', context =>
   openWithSettings(context, '/store', BUSY),
 );
+defineScene('store-hours', context =>
+  openWithSettings(context, '/store', {
+    hours: [
+      { weekday: 1, ranges: [{ open: '08:00', close: '22:00' }] },
+      {
+        weekday: 2,
+        ranges: [
+          { open: '08:00', close: '13:00' },
+          { open: '16:00', close: '20:00' },
+        ],
+      },
+      { weekday: 3, ranges: [{ open: '00:00', close: '24:00' }] },
+    ],
+  }),
+);
 defineScene('store-paused', context =>
   openWithSettings(context, '/store', PAUSED),
 );
@@ -68,6 +84,14 @@ defineScene('store-invalid', async context => {
   await enterHours(page, 'Tuesday', OVERLAPPING_RANGES);
   await page.getByRole('button', { name: 'Save changes' }).click();
   await expect(page.getByText(/These times overlap/)).toBeVisible();
+  return page;
+});
+defineScene('store-save-failed', async context => {
+  const page = await openWithSettings(context, '/store', {});
+  await page.getByRole('switch', { name: 'Closed today' }).click();
+  await failRequests(page);
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
   return page;
 });
 defineScene('store-empty', async ({ backend, openApp }) => {

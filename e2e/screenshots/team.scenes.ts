@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createUniqueEmail } from '../support/accounts';
 import { expect } from '../support/fixtures';
 import {
@@ -56,6 +57,9 @@ defineScene('team-empty', async ({ backend, openApp }) => {
 defineScene('team-options', context =>
   openMemberSheet(context, /^Maximiliana/),
 );
+defineScene('team-options-deactivated', context =>
+  openMemberSheet(context, /^Ana Costa/),
+);
 defineScene('team-remove', context =>
   openMemberSheet(context, /^Nadia/, 'Remove from team'),
 );
@@ -74,6 +78,16 @@ defineScene('member-add', async ({ store, openApp }) => {
 defineScene('member-add-invalid', async ({ store, openApp }) => {
   const page = await openApp(store.retailer, 'retailer', '/team/member');
   await page.getByRole('button', { name: 'Send invite' }).click();
+  return page;
+});
+
+defineScene('member-missing', async ({ store, openApp }) => {
+  const page = await openApp(
+    store.retailer,
+    'retailer',
+    `/team/member?memberId=${randomUUID()}`,
+  );
+  await expect(page.getByText('Member not found')).toBeVisible();
   return page;
 });
 

@@ -41,6 +41,15 @@ async function openFilledWallet(context: SceneContext) {
 defineScreenScenes('wallet', openFilledWallet);
 defineScene('wallet-empty', openWallet);
 
+defineScene('wallet-negative', async context => {
+  const wallet = new WalletBackend(context.backend, context.store);
+  const order = await wallet.completeOrder();
+  await wallet.createPayout(756);
+  await wallet.advanceDays(7);
+  await wallet.refundOrder(order, 460);
+  return openWallet(context);
+});
+
 defineScene('wallet-today', async context => {
   const page = await openFilledWallet(context);
   await page.getByRole('tab', { name: 'Today' }).click();
@@ -113,5 +122,13 @@ defineScreenScenes('transactions', async context => {
 defineScene('transactions-empty', async ({ store, openApp }) => {
   const page = await openApp(store.retailer, 'retailer', TRANSACTIONS_PATH);
   await expect(page.getByText('No transactions yet')).toBeVisible();
+  return page;
+});
+
+defineScene('transactions-no-match', async ({ backend, store, openApp }) => {
+  await backend.createOrder(store, 'completed');
+  const page = await openApp(store.retailer, 'retailer', TRANSACTIONS_PATH);
+  await page.getByRole('tab', { name: 'Refunds' }).click();
+  await expect(page.getByText('No refunds')).toBeVisible();
   return page;
 });
