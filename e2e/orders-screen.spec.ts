@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Backend, FixtureStore } from './support/Backend';
-import { API_REQUESTS } from './support/device';
 import { expect, test } from './support/fixtures';
+import { API_REQUESTS } from './support/network';
 
 const LAST_UPDATE_TEXT = /^Last update \d\d:\d\d$/;
 
