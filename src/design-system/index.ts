@@ -35,6 +35,7 @@ export * from './components/Toast';
 export * from './components/Touchable';
 export * from './icons/AppMark';
 export * from './icons/types';
+export { createThemedStyles } from './styleSheets';
 export * from './theme';
 export * from './tokens';
 export * from './useAnnouncement';

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToast } from '../design-system';
 import { isOutcomeUnknown, toApiError } from '../shared/api/ApiError';
+import { i18n } from '../shared/i18n';
 import { translateError } from '../shared/i18n/translateError';
 
 type RunAction = (
@@ -11,7 +11,6 @@ type RunAction = (
 
 /** Returns a function that runs a write, reports the outcome in a toast, and resolves to whether it succeeded. */
 export function useRunAction(): RunAction {
-  const { t } = useTranslation();
   const showToast = useToast();
   return useCallback(
     async function runAction(action, successMessage): Promise<boolean> {
@@ -23,7 +22,7 @@ export function useRunAction(): RunAction {
         return true;
       } catch (error) {
         const retry = {
-          label: t('common.retry'),
+          label: i18n.t('common.retry'),
           onPress: () => runAction(action, successMessage),
         };
         showToast(translateError(error), {
@@ -33,6 +32,6 @@ export function useRunAction(): RunAction {
         return false;
       }
     },
-    [showToast, t],
+    [showToast],
   );
 }

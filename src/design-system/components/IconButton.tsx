@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { IconComponent } from '../icons/types';
 import { useTheme } from '../theme';
 import { RADIUS } from '../tokens';
@@ -12,6 +12,7 @@ interface IconButtonProps {
   onPress: () => void;
   variant?: 'inset' | 'primary' | 'plain';
   isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 const ICON_COLORS = {
@@ -26,6 +27,7 @@ export function IconButton({
   onPress,
   variant = 'inset',
   isDisabled = false,
+  style,
 }: IconButtonProps) {
   const { colors } = useTheme();
   return (
@@ -36,6 +38,7 @@ export function IconButton({
       style={[
         styles.button,
         variant !== 'plain' && { backgroundColor: colors.inset },
+        style,
       ]}
     >
       {variant === 'primary' && !isDisabled && (

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconComponent } from '../icons/types';
 import { useTheme } from '../theme';
@@ -9,6 +9,8 @@ interface IconTileProps {
   tone?: Tone;
   size?: number;
   isRound?: boolean;
+  /** Drawn over the icon. */
+  overlay?: ReactNode;
 }
 
 export const IconTile = memo(function IconTileView({
@@ -16,6 +18,7 @@ export const IconTile = memo(function IconTileView({
   tone = 'info',
   size = SIZE.touchTarget,
   isRound = false,
+  overlay,
 }: IconTileProps) {
   const palette = useTheme().colors.tones[tone];
   const shape = {
@@ -29,6 +32,7 @@ export const IconTile = memo(function IconTileView({
       aria-hidden
     >
       <Glyph size={Math.round(size * 0.48)} color={palette.foreground} />
+      {overlay}
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { IconTile, RADIUS, SIZE } from '../../design-system';
 import { useServices } from '../../hooks/useServices';
 import { getCategoryStyle } from './categoryStyles';
@@ -15,19 +15,15 @@ export function ProductThumbnail({
 }: ProductThumbnailProps) {
   const { apiUrl } = useServices().network;
   const { icon, tone } = getCategoryStyle(category);
-  return (
-    <View aria-hidden>
-      <IconTile icon={icon} tone={tone} size={size} />
-      {photoId && (
-        <Image
-          key={photoId}
-          source={{ uri: `${apiUrl}/photos/${photoId}?size=thumbnail` }}
-          style={[
-            StyleSheet.absoluteFill,
-            { borderRadius: Math.min(RADIUS.tile, size / 3) },
-          ]}
-        />
-      )}
-    </View>
+  const photo = photoId && (
+    <Image
+      key={photoId}
+      source={{ uri: `${apiUrl}/photos/${photoId}?size=thumbnail` }}
+      style={[
+        StyleSheet.absoluteFill,
+        { borderRadius: Math.min(RADIUS.tile, size / 3) },
+      ]}
+    />
   );
+  return <IconTile icon={icon} tone={tone} size={size} overlay={photo} />;
 }

@@ -1,17 +1,17 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Badge,
   Column,
+  createThemedStyles,
   IconButton,
   ListCard,
   Row,
   SPACING,
   Text,
   useLayout,
-  useTheme,
 } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Order, OrderItem } from '../../../shared/api/schema.generated';
@@ -85,7 +85,7 @@ const OrderItemRow = memo(function OrderItemRowView({
   onOpenOptions?: (itemId: string) => void;
 }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const themedStyles = useThemedStyles();
   const { hasLargeText } = useLayout();
   const { formatMoney } = useFormatters();
   const details = [
@@ -104,14 +104,9 @@ const OrderItemRow = memo(function OrderItemRowView({
   );
   return (
     <Row gap="md" style={styles.row}>
-      <View
-        style={[
-          styles.quantity,
-          { backgroundColor: colors.inset, borderColor: colors.border },
-        ]}
-      >
-        <Text variant="label">{item.foundQty || item.qty}×</Text>
-      </View>
+      <Text variant="label" align="center" style={themedStyles.quantity}>
+        {item.foundQty || item.qty}×
+      </Text>
       <Column fill>
         <Text
           variant="rowTitle"
@@ -138,14 +133,13 @@ const OrderItemRow = memo(function OrderItemRowView({
       </Column>
       {!hasLargeText && amount}
       {onOpenOptions && (
-        <View style={styles.options}>
-          <IconButton
-            variant="plain"
-            icon={EllipsisVertical}
-            accessibilityLabel={t('orders.item.options', { name: item.name })}
-            onPress={() => onOpenOptions(item.id)}
-          />
-        </View>
+        <IconButton
+          variant="plain"
+          icon={EllipsisVertical}
+          accessibilityLabel={t('orders.item.options', { name: item.name })}
+          onPress={() => onOpenOptions(item.id)}
+          style={styles.options}
+        />
       )}
     </Row>
   );
@@ -153,15 +147,18 @@ const OrderItemRow = memo(function OrderItemRowView({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 10 },
-  quantity: {
-    minWidth: 38,
-    minHeight: 38,
-    paddingHorizontal: SPACING.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 12,
-    borderWidth: 1,
-  },
   removed: { textDecorationLine: 'line-through' },
   options: { marginHorizontal: -SPACING.md, marginVertical: -SPACING.xs },
 });
+
+const useThemedStyles = createThemedStyles(colors => ({
+  quantity: {
+    minWidth: 38,
+    paddingVertical: 9,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: 12,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.inset,
+  },
+}));
