@@ -32,8 +32,8 @@ export function formatStatusDuration({
   if (!statusChangesAt) {
     return i18n.t(`store.statusDuration.${status}.indefinite`);
   }
-  if (status === 'open' && statusChangesAt === `${addDays(today, 1)}T00:00`) {
-    return i18n.t('store.statusDuration.open.midnight');
+  if (status !== 'closed' && statusChangesAt === `${addDays(today, 1)}T00:00`) {
+    return i18n.t(`store.statusDuration.${status}.midnight`);
   }
   const { day, values } = getMoment(statusChangesAt, today);
   return i18n.t(`store.statusDuration.${status}.${day}`, values);
