@@ -2,8 +2,6 @@ import type { Page } from '@playwright/test';
 import type { AlertServices } from '../../dev/stand-ins/getAlertServices';
 import { expect } from './fixtures';
 
-export { getOrderCard } from './locators';
-
 /** Sends the app to the background or brings it back, through the API behind react-native-web's AppState. */
 export async function setVisibility(
   page: Page,
