@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING } from '../tokens';
@@ -17,7 +17,7 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-export function ScreenHeader({
+export const ScreenHeader = memo(function ScreenHeaderView({
   title,
   subtitle,
   onBack,
@@ -57,7 +57,7 @@ export function ScreenHeader({
       {actions}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { minHeight: 64, padding: 9, borderRadius: RADIUS.header },

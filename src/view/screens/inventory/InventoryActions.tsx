@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../design-system';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 
 /** The header's buttons outside selection mode. */
-export const InventoryActions = memo(function InventoryActionsView() {
+export function InventoryActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -28,4 +27,4 @@ export const InventoryActions = memo(function InventoryActionsView() {
       />
     </>
   );
-});
+}

@@ -21,6 +21,9 @@ import { SelectButton, SwitchSelectionButton } from './SelectionControls';
 import { NO_FILTER, useInventoryFilter } from './useInventoryFilter';
 import { useSelection } from './useSelection';
 
+// One element, so that a keystroke in the search field does not render the header.
+const HEADER_ACTIONS = <InventoryActions />;
+
 export function InventoryScreen() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
@@ -55,7 +58,7 @@ export function InventoryScreen() {
             count: products.length,
             total: formatNumber(products.length),
           }),
-        actions: <InventoryActions />,
+        actions: HEADER_ACTIONS,
       };
 
   return (
