@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IconComponent } from '../icons/types';
 import { useTheme } from '../theme';
 import { RADIUS, SPACING, type Tone } from '../tokens';
@@ -15,6 +15,8 @@ interface EmptyStateProps {
   action?: ReactNode;
 }
 
+const MAX_TEXT_WIDTH = 300;
+
 export function EmptyState({
   icon,
   title,
@@ -23,12 +25,16 @@ export function EmptyState({
   action,
 }: EmptyStateProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <Column align="center" gap="lg" style={styles.state}>
       <View style={[styles.tileOutline, { borderColor: colors.border }]}>
         <IconTile icon={icon} tone={tone} size={78} isRound />
       </View>
-      <Column gap="xs" style={styles.texts}>
+      <Column
+        gap="xs"
+        style={[styles.texts, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}
+      >
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
@@ -44,6 +50,6 @@ export function EmptyState({
 const styles = StyleSheet.create({
   state: { paddingVertical: SPACING.xxl, paddingHorizontal: SPACING.lg },
   tileOutline: { borderWidth: 1, borderRadius: RADIUS.full },
-  texts: { width: '100%', maxWidth: 340 },
+  texts: { width: '100%' },
   action: { minWidth: 160, maxWidth: '100%' },
 });

@@ -100,6 +100,6 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
   },
   count: { alignItems: 'center' },
-  wrappedCount: { minWidth: '50%' },
+  wrappedCount: { minWidth: '33%' },
   compactLabel: { fontSize: 11, letterSpacing: -0.2 },
 });

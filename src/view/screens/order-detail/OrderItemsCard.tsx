@@ -157,6 +157,7 @@ const useThemedStyles = createThemedStyles(colors => ({
     paddingVertical: 9,
     paddingHorizontal: SPACING.xs,
     borderRadius: 12,
+    overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.inset,
