@@ -15,12 +15,14 @@ import (
 	"pickbay/server/dev/fixture"
 )
 
-var httpClient = &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: 256, DisableCompression: true, ReadBufferSize: 16 << 10}}
+var sharedTransport = &http.Transport{MaxIdleConnsPerHost: 256, DisableCompression: true}
 
 // Client calls one instance with one token.
 type Client struct {
 	Address string
 	Token   string
+
+	connection *Connection
 }
 
 // Request is one call. A []byte Body is sent as it is, and any other as JSON. IdempotencyKey defaults to a new key.
@@ -55,6 +57,12 @@ func SignIn(ctx context.Context, address string, login fixture.Login, role api.A
 	return NewClient(address, session.AccessToken), err
 }
 
+// WithConnection returns a copy that sends through connection, and not through the shared pool.
+func (c Client) WithConnection(connection *Connection) Client {
+	c.connection = connection
+	return c
+}
+
 // Send decodes the response into result: as JSON, or as it is into a *[]byte. It discards the response if result is nil.
 func (c Client) Send(ctx context.Context, request Request, result any) error {
 	body, err := c.openResponse(ctx, request)
@@ -83,6 +91,13 @@ func (c Client) ReadStream(ctx context.Context, handle func(event api.StreamEven
 	return eventstream.ReadEvents(body, handle)
 }
 
+func (c Client) getTransport() http.RoundTripper {
+	if c.connection != nil {
+		return c.connection
+	}
+	return sharedTransport
+}
+
 func (c Client) openResponse(ctx context.Context, request Request) (io.ReadCloser, error) {
 	body, isRaw := request.Body.([]byte)
 	if !isRaw && request.Body != nil {
@@ -100,7 +115,7 @@ func (c Client) openResponse(ctx context.Context, request Request) (io.ReadClose
 		httpRequest.Header.Set("Content-Type", cmp.Or(request.ContentType, "application/json"))
 		httpRequest.Header.Set("Idempotency-Key", cmp.Or(request.IdempotencyKey, rand.Text()))
 	}
-	response, err := httpClient.Do(httpRequest)
+	response, err := c.getTransport().RoundTrip(httpRequest)
 	if err != nil {
 		return nil, err
 	}
