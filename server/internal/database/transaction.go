@@ -13,17 +13,20 @@ import (
 	"pickbay/server/internal/live"
 )
 
+// roleConnectionDefault is a transaction's role until it sets one: the system, across all stores.
+// It differs from the zero Role, so that PostgreSQL refuses an omitted role.
+const roleConnectionDefault Role = "connection default"
+
 // Tx is one transaction on behalf of a Caller.
 type Tx struct {
 	Caller Caller
-	// Store is the locked store, with its revision already incremented. Only WriteStore sets it.
+	// Store is the locked store, with its revision already incremented. Write leaves it zero.
 	Store db.Store
 	// Now is the transaction's time. WriteStore reads it once it holds the lock.
 	Now time.Time
 
 	connection *pgxpool.Conn
 	// queue holds the statements that travel with the next round trip, and activeRole is the role after them.
-	// It is empty while the connection's default applies.
 	queue       *pgx.Batch
 	activeRole  Role
 	events      []live.Event

@@ -89,7 +89,7 @@ func (d *Database) runTransaction(ctx context.Context, caller Caller, run func(t
 	// The pool discards a connection that is released inside a transaction, which covers a panic or a failed rollback.
 	defer connection.Release()
 
-	tx := &Tx{Caller: caller, Now: d.readClock(), connection: connection, queue: &pgx.Batch{}}
+	tx := &Tx{Caller: caller, Now: d.readClock(), connection: connection, queue: &pgx.Batch{}, activeRole: roleConnectionDefault}
 	tx.queue.Queue("BEGIN")
 	if err = run(tx); err == nil {
 		err = tx.commit(ctx)
