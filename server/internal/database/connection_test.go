@@ -80,3 +80,19 @@ func TestTransactionOfACallerWithoutARoleReadsNothing(t *testing.T) {
 
 	assert.ErrorContains(t, err, `role "" does not exist`)
 }
+
+func TestReadOfAMissingRowKeepsItsStatementsPrepared(t *testing.T) {
+	server := startServerWithOneConnection(t)
+
+	server.CreateStore(fixture.Options{}).AsRetailer.Get("/orders/"+uuid.NewString()).RequireError(http.StatusNotFound, "not_found")
+
+	assert.True(t, queryConnection[bool](t, server, "SELECT EXISTS (SELECT FROM pg_prepared_statements WHERE statement LIKE '-- name: GetOrder %')"))
+}
+
+func TestLoadOfAMissingRowKeepsItsStatementsPrepared(t *testing.T) {
+	server := startServerWithOneConnection(t)
+
+	server.CreateStore(fixture.Options{}).AsRetailer.Delete("/products/"+uuid.NewString()).RequireError(http.StatusNotFound, "not_found")
+
+	assert.True(t, queryConnection[bool](t, server, "SELECT EXISTS (SELECT FROM pg_prepared_statements WHERE statement LIKE '-- name: LockStore %')"))
+}

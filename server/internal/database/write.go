@@ -46,7 +46,8 @@ func LoadAndWriteStore[T any](ctx context.Context, database *Database, caller Ca
 
 func (tx *Tx) lockStore(ctx context.Context, load Load) error {
 	storeID := tx.Caller.StoreID
-	queueReads(tx.queue, func(queries *db.Queries) (err error) {
+	batch := &readBatch{statements: tx.queue}
+	batch.queueReads(func(queries *db.Queries) (err error) {
 		if tx.Store, err = queries.LockStore(ctx, storeID); IsNoRows(err) {
 			return apperror.NewNotFound("store", storeID)
 		}
@@ -54,9 +55,9 @@ func (tx *Tx) lockStore(ctx context.Context, load Load) error {
 	})
 	if len(load.Reads) > 0 {
 		tx.queueRole(load.Role)
-		queueReads(tx.queue, load.Reads...)
+		batch.queueReads(load.Reads...)
 	}
-	if err := tx.sendQueue(ctx); err != nil {
+	if err := batch.selectError(tx.sendQueue(ctx)); err != nil {
 		return fmt.Errorf("lock and load store %s: %w", storeID, err)
 	}
 	return nil
