@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"encoding/json"
 	"errors"
 	"fmt"
@@ -14,6 +15,7 @@ import (
 	"pickbay/server/api"
 	"pickbay/server/internal/apperror"
 	"pickbay/server/internal/database"
+	"pickbay/server/internal/objectstore"
 )
 
 // The generated handlers name a parameter that they cannot bind only in their error's text.
@@ -53,8 +55,9 @@ func respondWithError(c *gin.Context, err error) {
 
 // isDependencyUnavailable reports whether PostgreSQL or the object store is unreachable, or did not answer in time.
 func isDependencyUnavailable(err error) bool {
-	_, isNetworkError := errors.AsType[net.Error](err)
-	return isNetworkError || database.IsUnavailable(err)
+	// The interface net.Error would also match a file's syscall.Errno.
+	_, isNetworkError := errors.AsType[*net.OpError](err)
+	return isNetworkError || errors.Is(err, context.DeadlineExceeded) || database.IsUnavailable(err) || objectstore.IsUnavailable(err)
 }
 
 func respondToUndecodableRequest(c *gin.Context, err error) {

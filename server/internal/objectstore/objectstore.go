@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"net/http"
 	"net/url"
 	"time"
 
@@ -18,6 +19,15 @@ const requestTimeout = 10 * time.Second
 
 // ErrNotFound means that no object has the key.
 var ErrNotFound = errors.New("object does not exist")
+
+// IsUnavailable reports whether err means that a request got no response, or a 5xx from the store or its proxy.
+func IsUnavailable(err error) bool {
+	if response, ok := errors.AsType[minio.ErrorResponse](err); ok {
+		return response.StatusCode >= http.StatusInternalServerError
+	}
+	_, isTransportError := errors.AsType[*url.Error](err)
+	return isTransportError
+}
 
 // Config locates the bucket.
 type Config struct {

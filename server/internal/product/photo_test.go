@@ -147,14 +147,31 @@ func TestOrderKeepsThePhotoOfItsSubstitute(t *testing.T) {
 	store.getAnonymously(path).RequireSuccess()
 }
 
-func TestPhotoUploadIsUnavailableWhileTheObjectStoreIsDown(t *testing.T) {
+func startStoreWithObjectStore(t *testing.T, handler http.HandlerFunc) testStore {
+	t.Helper()
 	t.Parallel()
-	objectStore := httptest.NewServer(http.HandlerFunc(func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) }))
+	objectStore := httptest.NewServer(handler)
 	t.Cleanup(objectStore.Close)
 	server := apitest.StartServer(t, func(settings *config.Config) { settings.Objects.URL.Host = objectStore.Listener.Addr().String() })
-	store := testStore{Store: server.CreateStore(fixture.Options{}), server: server}
+	return testStore{Store: server.CreateStore(fixture.Options{}), server: server}
+}
+
+func TestPhotoUploadIsUnavailableWhileTheObjectStoreIsDown(t *testing.T) {
+	store := startStoreWithObjectStore(t, func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) })
 
 	response := store.uploadPhoto(t, store.createProduct(1), encodeBlankPNG(t))
 
 	response.RequireError(http.StatusServiceUnavailable, "unavailable")
+}
+
+func TestPhotoIsUnavailableWhileTheObjectStoreAnswers503(t *testing.T) {
+	store := startStoreWithObjectStore(t, func(writer http.ResponseWriter, _ *http.Request) { writer.WriteHeader(http.StatusServiceUnavailable) })
+
+	store.getAnonymously("/photos/"+uuid.NewString()).RequireError(http.StatusServiceUnavailable, "unavailable")
+}
+
+func TestRefusedObjectStoreCredentialsAreAnInternalError(t *testing.T) {
+	store := startStoreWithObjectStore(t, func(writer http.ResponseWriter, _ *http.Request) { writer.WriteHeader(http.StatusForbidden) })
+
+	store.getAnonymously("/photos/"+uuid.NewString()).RequireError(http.StatusInternalServerError, "internal")
 }
