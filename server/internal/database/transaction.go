@@ -43,8 +43,8 @@ func (tx *Tx) AsSystem() *db.Queries {
 	return db.New(tx.newExecutor(RoleSystem))
 }
 
-// QueueAsSystem is AsSystem for an :exec query whose error needs no handling of its own. The statement travels with
-// the next one, or with the commit, which then reports its error. That saves a round trip.
+// QueueAsSystem is AsSystem for an :exec query, which then returns nil at once. The statement travels with
+// the next one, or with the commit, which reports its error. That saves a round trip.
 func (tx *Tx) QueueAsSystem() *db.Queries {
 	return tx.queueAs(RoleSystem)
 }

@@ -107,6 +107,7 @@ func (s *Service) editProduct(
 		})
 	})
 	if err != nil {
+		// The queued update travels with the commit, so a duplicate SKU is reported only here.
 		return api.Product{}, convertWriteError(err, product.Sku)
 	}
 	return result, nil
@@ -156,15 +157,8 @@ func checkProductLimit(ctx context.Context, tx *database.Tx) error {
 }
 
 func convertWriteError(err error, sku string) error {
-	switch {
-	case database.ViolatesConstraint(err, "products_sku_unique"):
+	if database.ViolatesConstraint(err, "products_sku_unique") {
 		return apperror.NewInvalidField("sku", "sku_taken", "sku %q belongs to another product", sku)
-	// The contract's pattern admits a value of only non-ASCII spaces, which is empty once trimmed.
-	case database.ViolatesConstraint(err, "products_name_length"):
-		return apperror.NewInvalidField("name", "required", "name is blank")
-	case database.ViolatesConstraint(err, "products_sku_not_empty"):
-		return apperror.NewInvalidField("sku", "required", "sku is blank")
-	default:
-		return fmt.Errorf("write product with sku %q: %w", sku, err)
 	}
+	return fmt.Errorf("write product: %w", err)
 }
