@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime/types"
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
@@ -31,4 +32,14 @@ func TestCodecEncodesAnOrderAsTheStandardLibraryDoes(t *testing.T) {
 		require.NoError(t, err)
 		require.JSONEq(t, string(expected), string(actual))
 	})
+}
+
+// types.Date embeds time.Time, whose MarshalText would give a timestamp, and its MarshalJSON calls the codec again.
+func TestCodecEncodesADateWithoutATime(t *testing.T) {
+	date := types.Date{Time: time.Date(2027, time.January, 11, 0, 0, 0, 0, time.UTC)}
+
+	actual, err := jsonCodec{}.Marshal(date)
+
+	require.NoError(t, err)
+	require.Equal(t, `"2027-01-11"`, string(actual))
 }
