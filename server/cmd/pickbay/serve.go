@@ -1,16 +1,12 @@
 package main
 
 import (
-	"errors"
 	"fmt"
 	"net"
 	"net/http"
-	"os"
 	"time"
 
 	"github.com/spf13/cobra"
-
-	"pickbay/server/internal/database"
 )
 
 func newServeCommand() *cobra.Command {
@@ -40,21 +36,6 @@ func newServeCommand() *cobra.Command {
 			configureGarbageCollector()
 			instance.Logger.Info("listening", "address", listener.Addr().String())
 			return instance.Serve(ctx, listener)
-		},
-	}
-}
-
-func newMigrateCommand() *cobra.Command {
-	return &cobra.Command{
-		Use:   "migrate",
-		Short: "Apply pending migrations, as the schema's owner in DATABASE_URL",
-		Args:  cobra.NoArgs,
-		RunE: func(command *cobra.Command, _ []string) error {
-			url := os.Getenv("DATABASE_URL")
-			if url == "" {
-				return errors.New("DATABASE_URL is not set")
-			}
-			return database.Migrate(command.Context(), url)
 		},
 	}
 }
