@@ -53,14 +53,22 @@ func (o contractOperation) getBodySchema() *openapi3.Schema {
 // sampleStore is a store with one row of each kind, whose IDs fill sample requests.
 type sampleStore struct {
 	*apitest.Store
-	server *apitest.Server
-	order  api.Order
+	server   *apitest.Server
+	order    api.Order
+	importID uuid.UUID
 }
 
 func createSampleStore(server *apitest.Server) sampleStore {
 	store := server.CreateStore(fixture.Options{})
 	store.AdvanceOrder(store.PlaceOrder(api.FulfilmentPickup), api.OrderStatusCompleted)
-	return sampleStore{store, server, store.AdvanceOrder(store.PlaceOrder(api.FulfilmentDelivery), api.OrderStatusPreparing)}
+	order := store.AdvanceOrder(store.PlaceOrder(api.FulfilmentDelivery), api.OrderStatusPreparing)
+	return sampleStore{store, server, order, createSampleImport(store)}
+}
+
+func createSampleImport(store *apitest.Store) uuid.UUID {
+	const form = "--boundary\r\nContent-Disposition: form-data; name=file\r\n\r\nName,SKU,Price,Stock\nTea,T1,2.50,8\r\n--boundary--"
+	response := store.AsRetailer.SendBytes(http.MethodPost, "/products/imports", "multipart/form-data; boundary=boundary", []byte(form))
+	return apitest.Decode[api.ImportPreview](response).ID
 }
 
 // sampleRequest satisfies its operation's schemas until a test changes it.
@@ -73,6 +81,9 @@ type sampleRequest struct {
 func (s sampleStore) newRequest(operation contractOperation, includeOptional bool) sampleRequest {
 	request := sampleRequest{operation: operation, parameters: map[string]string{}}
 	resource := strings.Split(operation.path, "/")[1]
+	if strings.HasPrefix(operation.path, "/products/imports") {
+		resource = "imports"
+	}
 	for _, reference := range operation.Parameters {
 		if parameter := reference.Value; parameter.Required && parameter.In != "header" {
 			name := parameter.Name
@@ -92,7 +103,7 @@ func (s sampleStore) getID(name string) uuid.UUID {
 	return map[string]uuid.UUID{
 		"marketplace": s.ID, "orders": s.order.ID, "orderId": s.order.ID, "itemId": s.order.Items[0].ID,
 		"products": s.Products[0].ID, "productId": s.Products[0].ID, "productIds": s.Products[0].ID,
-		"team": s.SecondPicker.MemberID, "memberId": s.Picker.MemberID,
+		"team": s.SecondPicker.MemberID, "memberId": s.Picker.MemberID, "imports": s.importID,
 	}[name]
 }
 
