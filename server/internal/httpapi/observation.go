@@ -3,13 +3,18 @@ package httpapi
 import (
 	"crypto/rand"
 	"log/slog"
+	"net/http"
 	"regexp"
 	"time"
 
 	"github.com/gin-gonic/gin"
 )
 
-const requestIDHeader = "X-Request-Id"
+const (
+	requestIDHeader = "X-Request-Id"
+	// statusClientClosedRequest is nginx's status for a request whose client disconnected. It is recorded, never sent.
+	statusClientClosedRequest = 499
+)
 
 var requestIDPattern = regexp.MustCompile(`^[\w.-]{1,64}$`)
 
@@ -30,16 +35,20 @@ func (h *Handlers) observeRequest(c *gin.Context) {
 	h.Metrics.StartRequest(route)
 	c.Next()
 	duration := time.Since(startTime)
-	h.Metrics.FinishRequest(route, c.Writer.Status(), duration)
+	status, isCancelled := c.Writer.Status(), c.Request.Context().Err() != nil
+	if status >= http.StatusInternalServerError && isCancelled {
+		status = statusClientClosedRequest
+	}
+	h.Metrics.FinishRequest(route, status, duration)
 
 	level := slog.LevelInfo
 	attributes := []slog.Attr{
 		slog.String("request_id", requestID),
 		slog.String("route", route),
-		slog.Int("status", c.Writer.Status()),
+		slog.Int("status", status),
 		slog.Int64("duration_ms", duration.Milliseconds()),
 	}
-	if err := c.Errors.Last(); err != nil && c.Request.Context().Err() == nil {
+	if err := c.Errors.Last(); err != nil && !isCancelled {
 		level = slog.LevelError
 		attributes = append(attributes, slog.String("error", err.Error()))
 	}

@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"context"
 	"net/http"
 	"net/http/httptest"
 	"testing"
@@ -32,15 +33,30 @@ func TestUnusableRequestIDIsReplaced(t *testing.T) {
 	assert.Regexp(t, `^[A-Z2-7]{26}$`, getRequestID(apitest.StartServer(t), `"quoted" text`))
 }
 
+func readMetrics(server *apitest.Server) string {
+	recorder := httptest.NewRecorder()
+	server.Metrics.NewHandler().ServeHTTP(recorder, httptest.NewRequest(http.MethodGet, "/metrics", nil))
+	return recorder.Body.String()
+}
+
 func TestMetricsCountOpenStreams(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	server.CreateStore(fixture.Options{}).AsRetailer.OpenStream()
 
-	recorder := httptest.NewRecorder()
-	server.Metrics.NewHandler().ServeHTTP(recorder, httptest.NewRequest(http.MethodGet, "/metrics", nil))
+	assert.Contains(t, readMetrics(server), `pickbay_http_requests_in_flight{route="GET /orders/stream"} 1`)
+}
 
-	assert.Contains(t, recorder.Body.String(), `pickbay_http_requests_in_flight{route="GET /orders/stream"} 1`)
+func TestMetricsCountACancelledRequestAs499(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	request := server.NewMarketplaceClient().NewRequest(http.MethodGet, "/marketplace/stores", nil)
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	server.Router.ServeHTTP(httptest.NewRecorder(), request.WithContext(ctx))
+
+	assert.Contains(t, readMetrics(server), `pickbay_http_request_duration_seconds_count{route="GET /marketplace/stores",status="499"} 1`)
 }
 
 func TestMetricsAreNotOnTheAPIPort(t *testing.T) {
