@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { useTheme } from '../theme';
@@ -61,6 +61,11 @@ const SHAPES: Record<SkeletonShape, () => ReactElement> = {
   ),
 };
 
+// The start of a request re-renders its screen, just after the skeleton has mounted.
+const Shape = memo(function ShapeView({ shape }: { shape: SkeletonShape }) {
+  return SHAPES[shape]();
+});
+
 /** Stands in for loading content, with one shape for each of its parts. */
 export function Skeleton({ shapes }: { shapes: readonly SkeletonShape[] }) {
   const { t } = useTranslation();
@@ -68,7 +73,7 @@ export function Skeleton({ shapes }: { shapes: readonly SkeletonShape[] }) {
     <View accessible role="progressbar" aria-label={t('common.loading')}>
       <Pulse style={styles.shapes}>
         {shapes.map((shape, index) => (
-          <View key={index}>{SHAPES[shape]()}</View>
+          <Shape key={index} shape={shape} />
         ))}
       </Pulse>
     </View>
