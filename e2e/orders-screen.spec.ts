@@ -94,3 +94,28 @@ test('an order of 60 lines shows its last line and its timeline', async ({
   await expect(page.getByText(/^Product \d+$/)).toHaveCount(60);
   await expect(page.getByTestId('order-timeline')).toBeVisible();
 });
+
+test('the first frame of a short order already has the cards under its lines', async ({
+  backend,
+  store,
+  openApp,
+}) => {
+  await placeOrders(backend, store, 1);
+  const page = await openApp(store.retailer, 'retailer', '/orders');
+  // The observer runs at the end of the task that mounts the order, before its frame is painted.
+  const observation = await page.evaluateHandle(() => ({
+    hasTimeline: new Promise<boolean>(resolve =>
+      new MutationObserver(() => {
+        if (document.querySelector('[data-testid="order-total"]')) {
+          resolve(!!document.querySelector('[data-testid="order-timeline"]'));
+        }
+      }).observe(document.body, { childList: true, subtree: true }),
+    ),
+  }));
+
+  await getListItem(page, '1001').click();
+
+  expect(await observation.evaluate(({ hasTimeline }) => hasTimeline)).toBe(
+    true,
+  );
+});

@@ -8,7 +8,8 @@ const ORDER = createOrder();
 
 // A render of the list creates a new element for FlashList, and so new props.
 const getPendingListProps = () =>
-  screen.UNSAFE_root.find(({ props }) => props.data?.[0]?.id === ORDER.id).props;
+  screen.UNSAFE_root.find(({ props }) => props.data?.[0]?.id === ORDER.id)
+    .props;
 
 test('a countdown tick re-renders neither the list nor its rows', async () => {
   jest.useFakeTimers();
