@@ -98,12 +98,12 @@ export const picking = {
     footnote:
       'Los cambios se guardan al instante. La actividad de cada pedido muestra qué pasos fueron automáticos.',
     autoAccept: {
-      title: 'Aceptar pedidos automáticamente',
+      title: 'Aceptación automática',
       description:
         'Cada pedido nuevo se acepta al instante. Te seguimos avisando.',
     },
     autoAssign: {
-      title: 'Asignar preparador automáticamente',
+      title: 'Asignación automática',
       description:
         'Cada pedido aceptado va al preparador activo con menos artículos pendientes.',
     },

@@ -14,6 +14,7 @@ import {
   SPACING,
   Text,
   Touchable,
+  useLayout,
   useTheme,
 } from '../../../design-system';
 import type {
@@ -50,6 +51,7 @@ export function DayRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const { hasLargeText } = useLayout();
   const day = formatWeekday(weekday, 'long');
   const rangeTexts = formatRanges(ranges);
   const chipStyle = {
@@ -66,13 +68,20 @@ export function DayRow({
 
   return (
     <View ref={ref} style={styles.row}>
-      <View
-        aria-hidden
-        style={[styles.weekday, { minWidth: WEEKDAY_WIDTH * fontScale }]}
-      >
-        <Text variant="label">{formatWeekday(weekday, 'short')}</Text>
-      </View>
+      {!hasLargeText && (
+        <View
+          aria-hidden
+          style={[styles.weekday, { minWidth: WEEKDAY_WIDTH * fontScale }]}
+        >
+          <Text variant="label">{formatWeekday(weekday, 'short')}</Text>
+        </View>
+      )}
       <Column fill gap="xs">
+        {hasLargeText && (
+          <Text variant="label" aria-hidden>
+            {day}
+          </Text>
+        )}
         <Touchable
           aria-label={`${day}: ${rangeTexts.join(', ')}`}
           disabled={isDisabled}

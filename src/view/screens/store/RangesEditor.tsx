@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button, Column, IconButton, Row, Text } from '../../../design-system';
 import type { TimeRange } from '../../../shared/api/schema.generated';
 import { DateTimeField } from '../../elements/DateTimeField';
@@ -11,9 +12,14 @@ interface RangesEditorProps {
   onChange: (ranges: TimeRange[]) => void;
 }
 
+const MIN_FIELD_WIDTH = 88;
+
 /** Edits one day's ranges. A picker has no 24:00, so a closing time of 00:00 stands for it. */
 export function RangesEditor({ ranges, onChange }: RangesEditorProps) {
   const { t } = useTranslation();
+  const fieldStyle = {
+    minWidth: MIN_FIELD_WIDTH * useWindowDimensions().fontScale,
+  };
   const changeRange = (index: number, change: Partial<TimeRange>) =>
     onChange(
       ranges.map((range, rangeIndex) =>
@@ -23,8 +29,8 @@ export function RangesEditor({ ranges, onChange }: RangesEditorProps) {
   return (
     <Column gap="sm">
       {ranges.map(({ open, close }, index) => (
-        <Row key={index} gap="sm">
-          <Column fill>
+        <Row key={index} wrap gap="sm">
+          <Column fill style={fieldStyle}>
             <DateTimeField
               mode="time"
               label={t('store.hours.opens')}
@@ -33,7 +39,7 @@ export function RangesEditor({ ranges, onChange }: RangesEditorProps) {
               onChange={time => changeRange(index, { open: time })}
             />
           </Column>
-          <Column fill>
+          <Column fill style={fieldStyle}>
             <DateTimeField
               mode="time"
               label={t('store.hours.closes')}

@@ -39,7 +39,9 @@ export function TeamSummary({ members }: { members: TeamMember[] }) {
               >
                 {t('team.summary.ratio', { freeCount, totalCount })}
               </Text>
-              <Text color="onSummaryMuted">{t(`team.sections.${role}`)}</Text>
+              <Text color="onSummaryMuted" maxFontSizeMultiplier={1.4}>
+                {t(`team.sections.${role}`)}
+              </Text>
             </Column>
           ))}
         </Row>
