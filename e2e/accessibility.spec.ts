@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
+import { TABLET } from './support/displays';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
 import { chooseFile, confirmImport, IMPORT_PATH } from './support/importFile';
+import { goOffline } from './support/network';
 import { createGroceryOrder } from './support/picking';
 
 const IMPORT_FILE = `Name,SKU,Price,Stock\n${[1, 2, 3, 4, 5, 6, 7]
@@ -45,6 +47,10 @@ test('the signed-out screens are accessible', async ({ page }) => {
   for (const path of ['/forgot-password', '/terms', '/privacy']) {
     await checkScreen(page, path);
   }
+  await page.goto('/forgot-password?email=maria.fernandez@greencorner.test');
+  await getButton(page, 'Send reset link').click();
+  await expect(page.getByText('Check your email')).toBeVisible();
+  await expectAccessible(page, 'the sent reset link');
 });
 
 test('the retailer’s order screens and sheets are accessible', async ({
@@ -53,8 +59,8 @@ test('the retailer’s order screens and sheets are accessible', async ({
   openApp,
 }) => {
   const order = await createGroceryOrder(backend, store, 'accepted');
-  await createGroceryOrder(backend, store, 'cancelled');
-  await createGroceryOrder(backend, store, 'pending');
+  const cancelledOrder = await createGroceryOrder(backend, store, 'cancelled');
+  const pendingOrder = await createGroceryOrder(backend, store, 'pending');
   const page = await openApp(store.retailer, 'retailer');
 
   await expectAccessible(page, 'Dashboard');
@@ -66,26 +72,74 @@ test('the retailer’s order screens and sheets are accessible', async ({
   await checkScreen(page, `/orders/${order.id}`);
   await checkSheet(page, 'Assign picker');
   await checkSheet(page, 'Options for Ripe avocado');
-  await page.setViewportSize({ width: 1024, height: 768 });
+  await checkSheet(page, 'Cancel order');
+  await checkScreen(page, `/orders/${pendingOrder.id}`);
+  await checkScreen(page, `/orders/${cancelledOrder.id}`);
+  await page.setViewportSize(TABLET);
   await checkScreen(page, `/orders?tab=active&orderId=${order.id}`);
 });
 
-test('the store, team and wallet screens and sheets are accessible', async ({
+test('the sheets of an unavailable item are accessible', async ({
+  backend,
+  store,
+  openApp,
+}) => {
+  const order = await createGroceryOrder(backend, store, 'preparing');
+  const asPicker = await backend.signIn(store.picker, 'picker');
+  await asPicker('PATCH', `/orders/${order.id}/items/${order.items[2].id}`, {
+    unavailable: true,
+  });
+  const page = await openApp(store.retailer, 'retailer', `/orders/${order.id}`);
+
+  await expectAccessible(page, 'an undecided item');
+  await checkSheet(page, 'Substitute');
+  await checkSheet(page, 'Found fewer');
+});
+
+test('the Dashboard of a new store is accessible', async ({
+  backend,
+  openApp,
+}) => {
+  const { retailer } = await backend.createStore({ isEmpty: true });
+
+  await expectAccessible(
+    await openApp(retailer, 'retailer'),
+    'the setup checklist',
+  );
+});
+
+test('the store and team screens and sheets are accessible', async ({
+  backend,
+  store,
+  openApp,
+}) => {
+  await createGroceryOrder(backend, store, 'preparing');
+  const page = await openApp(store.retailer, 'retailer', '/store');
+
+  await expectAccessible(page, 'Store');
+  await checkSheet(page, /^Monday:/);
+  await checkSheet(page, 'Add a special date');
+  await checkAfterPress(page, 'Automation');
+  await checkScreen(page, '/team');
+  await checkSheet(page, /^Jonas/);
+
+  await page.getByRole('button', { name: /^Jonas/ }).click();
+  await checkSheet(page, 'Deactivate');
+  await checkScreen(page, '/team/member');
+  await checkAfterPress(page, 'Send invite');
+});
+
+test('the wallet screens and sheets are accessible', async ({
   backend,
   store,
   openApp,
 }) => {
   await createGroceryOrder(backend, store, 'completed');
-  const page = await openApp(store.retailer, 'retailer', '/store');
+  const page = await openApp(store.retailer, 'retailer', '/wallet');
 
-  await expectAccessible(page, 'Store');
-  await checkSheet(page, /^Monday:/);
-  await checkAfterPress(page, 'Automation');
-  await checkScreen(page, '/team');
-  await checkSheet(page, /^Jonas/);
-  await checkScreen(page, '/team/member');
-  await checkAfterPress(page, 'Send invite');
-  await checkScreen(page, '/wallet');
+  await expectAccessible(page, 'Wallet');
+  await checkAfterPress(page, '30 days', 'tab');
+  await checkAfterPress(page, /\d · \$18\.36$/);
   await checkSheet(page, 'Custom', 'tab');
   await checkSheet(page, 'Share statement');
   await checkScreen(page, '/wallet/transactions');
@@ -104,8 +158,11 @@ test('the inventory screens and sheets are accessible', async ({
     page,
     `/inventory/product?productId=${store.products[0].id}`,
   );
+  await checkSheet(page, 'Add a photo');
   await checkSheet(page, 'Availability');
   await checkSheet(page, 'Delete product');
+  await checkScreen(page, '/inventory/product');
+  await checkAfterPress(page, 'Add product');
   await checkScreen(page, IMPORT_PATH);
   await chooseFile(page, IMPORT_FILE);
   await expect(page.getByText('Row 2')).toBeVisible();
@@ -133,10 +190,7 @@ test('the picker’s screens and the help screens are accessible', async ({
   for (const path of ['/help/support', '/help/password', '/help/alerts']) {
     await checkScreen(page, path);
   }
-  await page.context().setOffline(true);
-  await expect(
-    page.getByRole('alert').filter({ hasText: 'Offline' }),
-  ).toBeVisible();
+  await goOffline(page);
   await expectAccessible(page, 'the offline state');
 });
 
