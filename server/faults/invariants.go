@@ -114,6 +114,11 @@ func (w *workload) checkLogs(context.Context) error {
 	for _, store := range w.stores {
 		secrets = append(secrets, store.Retailer.Password, store.Retailer.Email, store.retailerToken, store.pickerToken)
 	}
+	for _, message := range w.services.Mailbox.ListMessages() {
+		if token := message.GetLinkToken(); token != "" {
+			secrets = append(secrets, token)
+		}
+	}
 	for _, instance := range w.instances {
 		log, err := os.ReadFile(instance.LogPath)
 		if err != nil {
