@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '../support/fixtures';
 import { failRequests } from '../support/network';
+import { PROJECT_ROOT } from '../support/paths';
 import {
   defineScene,
   defineScreenScenes,
@@ -68,6 +69,18 @@ defineScene('inventory-selection', async context => {
 defineScene('product-add', context =>
   openInventory(context, '/inventory/product'),
 );
+
+defineScene('product-with-photo', async context => {
+  const page = await openProduct(context);
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: 'Choose from library' }).click(),
+  ]);
+  await chooser.setFiles(`${PROJECT_ROOT}/assets/icon/app-icon.svg`);
+  await expect(page.getByText('Change photo')).toBeVisible();
+  return page;
+});
 
 defineScene('product-missing', async ({ store, openApp }) => {
   const page = await openApp(

@@ -46,12 +46,15 @@ describe.each([
     ).toEqual([]);
   });
 
-  test.each(['textPrimary', 'textSecondary', 'link', 'danger'] as const)(
-    '%s is legible on each stop of the page background',
-    textName => {
-      const stops = [colors.topGlow, colors.page, colors.bottomGlow];
+  test.each([
+    'textPrimary',
+    'textSecondary',
+    'textTertiary',
+    'link',
+    'danger',
+  ] as const)('%s is legible on each stop of the page background', textName => {
+    const stops = [colors.topGlow, colors.page, colors.bottomGlow];
 
-      expect(listLowContrastStops(colors[textName], stops)).toEqual([]);
-    },
-  );
+    expect(listLowContrastStops(colors[textName], stops)).toEqual([]);
+  });
 });

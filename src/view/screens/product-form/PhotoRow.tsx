@@ -3,13 +3,15 @@ import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import {
   IconTile,
   ListCard,
   ListRow,
   RADIUS,
   Sheet,
+  SPACING,
+  useLayout,
   useToast,
 } from '../../../design-system';
 import { useServices } from '../../../hooks/useServices';
@@ -43,9 +45,11 @@ function PhotoPreview({ product, change }: Omit<PhotoRowProps, 'onChange'>) {
 export function PhotoRow({ product, change, onChange }: PhotoRowProps) {
   const { t } = useTranslation();
   const { imagePicker } = useServices();
+  const { hasLargeText } = useLayout();
   const showToast = useToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasPhoto = change === undefined ? !!product?.photoId : change !== null;
+  const preview = <PhotoPreview product={product} change={change} />;
 
   async function pickImage(source: ImageSource): Promise<void> {
     setIsSheetOpen(false);
@@ -64,10 +68,14 @@ export function PhotoRow({ product, change, onChange }: PhotoRowProps) {
 
   return (
     <>
+      {/* With large text, ListRow omits its leading element. */}
+      {hasLargeText && hasPhoto && (
+        <View style={styles.largeTextPreview}>{preview}</View>
+      )}
       <ListRow
         title={t(hasPhoto ? 'inventory.photo.change' : 'inventory.photo.add')}
         subtitle={t('inventory.photo.hint')}
-        leading={<PhotoPreview product={product} change={change} />}
+        leading={preview}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
@@ -103,6 +111,7 @@ export function PhotoRow({ product, change, onChange }: PhotoRowProps) {
 }
 
 const styles = StyleSheet.create({
+  largeTextPreview: { alignSelf: 'flex-start', paddingTop: SPACING.md },
   preview: {
     width: PREVIEW_SIZE,
     height: PREVIEW_SIZE,

@@ -43,6 +43,6 @@ export function Brand() {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: SPACING.sm },
+  row: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   column: { paddingTop: SPACING.xxl, paddingBottom: SPACING.lg },
 });
