@@ -15,7 +15,7 @@ interface EmptyStateProps {
   action?: ReactNode;
 }
 
-const MAX_TEXT_WIDTH = 300;
+const MAX_TEXT_WIDTH = 270;
 
 export function EmptyState({
   icon,

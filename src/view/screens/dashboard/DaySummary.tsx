@@ -100,6 +100,6 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
   },
   count: { alignItems: 'center' },
-  wrappedCount: { minWidth: '33%' },
+  wrappedCount: { minWidth: '33%', flexGrow: 1 },
   compactLabel: { fontSize: 11, letterSpacing: -0.2 },
 });
