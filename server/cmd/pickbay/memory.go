@@ -9,7 +9,7 @@ import (
 // The limit is soft, and suits 5,000 open streams.
 const (
 	defaultGCPercent        = 400
-	defaultMemoryLimitBytes = 256 << 20
+	defaultMemoryLimitBytes = 232 << 20
 )
 
 // configureGarbageCollector applies the server's defaults where GOGC and GOMEMLIMIT are unset.
