@@ -3,7 +3,7 @@ WORKDIR /src
 COPY go.mod go.sum ./
 RUN go mod download
 COPY . .
-RUN CGO_ENABLED=0 go build -trimpath -ldflags=-s -o /pickbay ./cmd/pickbay
+RUN CGO_ENABLED=0 go build -tags=nomsgpack -trimpath -ldflags=-s -o /pickbay ./cmd/pickbay
 
 FROM gcr.io/distroless/static-debian12:nonroot
 COPY --from=build /pickbay /pickbay

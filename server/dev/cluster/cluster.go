@@ -90,7 +90,7 @@ func (c *Cluster) getBinaryPath() string {
 }
 
 func (c *Cluster) buildServer(ctx context.Context) error {
-	return runCommand(exec.CommandContext(ctx, "go", "build", "-o", c.getBinaryPath(), "pickbay/server/cmd/pickbay"))
+	return runCommand(exec.CommandContext(ctx, "go", "build", "-tags=nomsgpack", "-o", c.getBinaryPath(), "pickbay/server/cmd/pickbay"))
 }
 
 func (c *Cluster) migrateDatabase(ctx context.Context) (err error) {
