@@ -3,7 +3,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Row, SPACING } from '../../../design-system';
+import {
+  Button,
+  Column,
+  Row,
+  SPACING,
+  useLayout,
+} from '../../../design-system';
 import { useOrderTransition } from '../../../hooks/useOrder';
 import { useSelfPicking } from '../../../hooks/useSelfPicking';
 import type { MemberRole, Order } from '../../../shared/api/schema.generated';
@@ -47,6 +53,7 @@ interface MainActionProps {
 
 export function MainAction({ order, action, onAssign }: MainActionProps) {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const { transitionTo, isLoading } = useOrderTransition(order);
   const { openChecklist, ...selfPicking } = useSelfPicking(order.id);
   if (action === 'accept') {
@@ -63,23 +70,24 @@ export function MainAction({ order, action, onAssign }: MainActionProps) {
     );
   }
   if (action === 'assignPicker') {
+    const Group = hasLargeText ? Column : Row;
     return (
-      <Row gap="sm" align="stretch">
+      <Group gap="sm" align="stretch">
         <ActionButton
           size="lg"
           variant="secondary"
           label={t('picking.self.start')}
           isLoading={selfPicking.isLoading}
           onPress={selfPicking.startPicking}
-          style={styles.half}
+          style={!hasLargeText && styles.half}
         />
         <ActionButton
           size="lg"
           label={t('orders.actions.assignPicker')}
           onPress={() => onAssign('picker')}
-          style={styles.half}
+          style={!hasLargeText && styles.half}
         />
-      </Row>
+      </Group>
     );
   }
   const { icon, onPress } = {

@@ -19,11 +19,22 @@ import { describeProgress, isInProgress } from '../../elements/orderText';
 export function OrderSummary({ order }: { order: Order }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const { hasLargeText } = useLayout();
   const isCancelled = order.status === 'cancelled';
   const due =
     isInProgress(order) &&
     order.readyBy &&
     t('orders.due', { time: formatters.formatTime(order.readyBy) });
+  const total = (
+    <Text
+      variant="headline"
+      color={isCancelled ? 'onSummaryMuted' : 'accent'}
+      style={isCancelled && styles.cancelledTotal}
+      maxFontSizeMultiplier={1.3}
+    >
+      {formatters.formatMoney(order.totalMinor ?? 0)}
+    </Text>
+  );
   return (
     <SummaryCard>
       <Row gap="md">
@@ -48,15 +59,9 @@ export function OrderSummary({ order }: { order: Order }) {
               .join(' · ')}
           </Text>
         </Column>
-        <Text
-          variant="headline"
-          color={isCancelled ? 'onSummaryMuted' : 'accent'}
-          style={isCancelled && styles.cancelledTotal}
-          maxFontSizeMultiplier={1.3}
-        >
-          {formatters.formatMoney(order.totalMinor ?? 0)}
-        </Text>
+        {!hasLargeText && total}
       </Row>
+      {hasLargeText && total}
       {!isCancelled && <StatusSteps order={order} />}
     </SummaryCard>
   );
