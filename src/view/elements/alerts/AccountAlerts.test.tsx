@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { getAlertServices } from '../../../../dev/stand-ins/getAlertServices';
 import { FakeApiServer } from '../../../../dev/stand-ins/server/FakeApiServer';
+import { Refusal } from '../../../../dev/stand-ins/server/routes';
 import { createOrder, NOW } from '../../../../dev/stand-ins/server/sampleData';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import type {
@@ -77,6 +78,17 @@ test('the Dashboard shows a banner for the most urgent order when newer ones fil
 
   expect(
     within(screen.getByTestId('pending-order-banner')).getByText('#1 · Amira'),
+  ).toBeOnTheScreen();
+});
+
+test('a Dashboard that failed to load shows a pending order in the banner', async () => {
+  server.setFailure('GET /dashboard', new Refusal(500, 'internal'));
+  server.data.ordersByTab.pending = [createOrder()];
+
+  await launchApp();
+
+  expect(
+    screen.getByRole('button', { name: 'Accept order 1001' }),
   ).toBeOnTheScreen();
 });
 

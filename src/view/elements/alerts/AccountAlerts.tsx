@@ -50,12 +50,18 @@ export function RetailerAlerts({ children }: PropsWithChildren) {
   useNewOrderAnnouncement(pendingOrders);
   const route = useCurrentRoute();
   const { isTablet } = useLayout();
-  const storeStatus = useGetDashboardQuery().data?.store.status;
+  const { data: dashboard, error: dashboardError } = useGetDashboardQuery();
   useOrderListSubscription({ tab: 'active' });
   // A paused store can resume by itself, so only a closed one lets the screen lock.
-  useKeepAwake(storeStatus !== 'closed' || pendingOrders.length > 0);
+  useKeepAwake(
+    dashboard?.store.status !== 'closed' || pendingOrders.length > 0,
+  );
 
-  const dashboardOrders = pendingOrders.slice(-DASHBOARD_ORDER_COUNT);
+  // A Dashboard that failed to load shows its error in place of its orders.
+  const dashboardOrders =
+    dashboardError && !dashboard
+      ? []
+      : pendingOrders.slice(-DASHBOARD_ORDER_COUNT);
   const bannerOrders = pendingOrders.filter(
     order =>
       route && !isShownOnRoute(order, route, { isTablet, dashboardOrders }),
