@@ -7,6 +7,7 @@ import {
   createLogin,
   createSession,
 } from '../../../dev/stand-ins/server/users';
+import { getListUpdateTimeMs } from './offlineCache';
 import { ordersApi, type OrderListQuery } from './ordersApi';
 import { restoreSession, signIn, signOut } from './sessionThunks';
 import { createStore, type AppStore } from './store';
@@ -39,6 +40,15 @@ async function fetchOrderIds(
   return data?.pages.flatMap(page => page.items.map(({ id }) => id));
 }
 
+async function refetchPendingList(store: AppStore): Promise<void> {
+  await store.dispatch(
+    ordersApi.endpoints.listOrders.initiate(
+      { tab: 'pending' },
+      { forceRefetch: true },
+    ),
+  );
+}
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
@@ -56,6 +66,33 @@ test('the answer of the server replaces the restored list', async () => {
   server.data.ordersByTab.pending = [createOrder({ id: 'fresh' })];
 
   expect(await fetchOrderIds(await launchApp())).toEqual(['fresh']);
+});
+
+test('an unchanged list that is refetched within the minute writes nothing', async () => {
+  jest.setSystemTime(new Date('2027-01-11T10:00:10Z'));
+  const { services, launchApp } = await createDevice();
+  const store = await launchApp();
+  await fetchOrderIds(store);
+  const setValue = jest.spyOn(services.listCache, 'setValue');
+  jest.setSystemTime(new Date('2027-01-11T10:00:50Z'));
+
+  await refetchPendingList(store);
+
+  expect(setValue).not.toHaveBeenCalled();
+});
+
+test('a refetch in a later minute advances the update time of an unchanged list', async () => {
+  jest.setSystemTime(new Date('2027-01-11T10:00:10Z'));
+  const { launchApp } = await createDevice();
+  const store = await launchApp();
+  await fetchOrderIds(store);
+  jest.setSystemTime(new Date('2027-01-11T10:01:20Z'));
+
+  await refetchPendingList(store);
+
+  expect(store.dispatch(getListUpdateTimeMs('pending'))).toBe(
+    Date.parse('2027-01-11T10:01:00Z'),
+  );
 });
 
 test('a search is not stored', async () => {

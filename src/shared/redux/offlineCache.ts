@@ -22,6 +22,8 @@ const CACHED_ENDPOINTS = [
   walletApi.endpoints.listTransactions,
 ];
 
+const MINUTE_MS = 60_000;
+
 interface CachingState {
   api: ReturnType<typeof baseApi.reducer>;
   connection: ReturnType<typeof connectionSlice.reducer>;
@@ -61,7 +63,7 @@ function getUpdateTimeKey(tab: OrderTab): string {
   return `listUpdateTimeMs(${tab})`;
 }
 
-/** Returns the server's time at which the list of `tab` was last received, in this run of the app or an earlier one. */
+/** Returns the server's time, rounded down to the minute, at which the list of `tab` was last received, in this run of the app or an earlier one. */
 export function getListUpdateTimeMs(
   tab: OrderTab,
 ): AppThunk<number | undefined> {
@@ -99,11 +101,13 @@ export function createOfflineCacheMiddleware(
       cache.setValue(accountId, queryCacheKey, trimPages(getData()));
     }
     if (ordersApi.endpoints.listOrders.matchFulfilled(action) && getData()) {
-      cache.setValue(
-        accountId,
-        getUpdateTimeKey(action.meta.arg.originalArgs.tab),
-        Date.now() + store.getState().connection.clockOffsetMs,
-      );
+      const key = getUpdateTimeKey(action.meta.arg.originalArgs.tab);
+      const nowMs = Date.now() + store.getState().connection.clockOffsetMs;
+      const minuteStartMs = nowMs - (nowMs % MINUTE_MS);
+      // On a phone a write is a synchronous Realm transaction, and every order event refetches each list.
+      if (cache.getValue(accountId, key) !== minuteStartMs) {
+        cache.setValue(accountId, key, minuteStartMs);
+      }
     }
     const value =
       isStarted && previousData === undefined
