@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Row, type ButtonProps } from '../../design-system';
+import { Row, useLayout, type ButtonProps } from '../../design-system';
 import { useOrderTransition } from '../../hooks/useOrder';
 import type { Order } from '../../shared/api/schema.generated';
 import { ActionButton } from './ActionButton';
@@ -20,23 +20,25 @@ export function PendingOrderActions({
 }) {
   const { t } = useTranslation();
   const { transitionTo, isLoading } = useOrderTransition(order);
+  const { hasLargeText } = useLayout();
   const [isRejecting, setIsRejecting] = useState(false);
   return (
-    <Row gap="sm" align="stretch">
+    <Row wrap gap="sm" align="stretch">
       <ActionButton
         variant="secondary"
         size={size}
         label={t('orders.actions.reject')}
         isDisabled={isLoading}
         onPress={() => (onReject ? onReject(order.id) : setIsRejecting(true))}
+        style={hasLargeText && styles.growing}
       />
       <ActionButton
         size={size}
-        icon={Check}
+        icon={hasLargeText ? undefined : Check}
         label={t('orders.actions.accept')}
         isLoading={isLoading}
         onPress={() => transitionTo('accepted')}
-        style={styles.accept}
+        style={styles.growing}
       />
       {isRejecting && (
         <CancelOrderSheet order={order} onClose={() => setIsRejecting(false)} />
@@ -45,4 +47,5 @@ export function PendingOrderActions({
   );
 }
 
-const styles = StyleSheet.create({ accept: { flex: 1 } });
+// Without a flex basis of 0, the buttons stack only when their labels do not fit in one row.
+const styles = StyleSheet.create({ growing: { flexGrow: 1 } });
