@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Skeleton } from '../../design-system';
 import { translateError } from '../../shared/i18n/translateError';
@@ -32,7 +32,8 @@ export function QueryError({ query }: { query: QueryState<unknown> }) {
 
 interface QueryContentProps<Data> {
   query: QueryState<Data>;
-  skeleton: ComponentProps<typeof Skeleton>['shapes'];
+  /** The shapes of a Skeleton, or an element to show in its place. */
+  skeleton: ComponentProps<typeof Skeleton>['shapes'][number][] | ReactElement;
   children: (data: Data) => ReactNode;
 }
 
@@ -45,9 +46,8 @@ export function QueryContent<Data>({
   if (query.data !== undefined) {
     return children(query.data);
   }
-  return query.error ? (
-    <QueryError query={query} />
-  ) : (
-    <Skeleton shapes={skeleton} />
-  );
+  if (query.error) {
+    return <QueryError query={query} />;
+  }
+  return Array.isArray(skeleton) ? <Skeleton shapes={skeleton} /> : skeleton;
 }

@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../../shared/routes';
 import { ActionButton } from '../../elements/ActionButton';
 import { DiscardChangesGuard } from '../../elements/DiscardChangesGuard';
 import { FormErrorBanner } from '../../elements/FormErrorBanner';
+import { FormSkeleton } from '../../elements/FormSkeleton';
 import { QueryContent } from '../../elements/QueryContent';
 import { Screen } from '../../elements/Screen';
 import { FormContent, ScrollContent } from '../../elements/ScrollContent';
@@ -49,7 +50,7 @@ function ExistingProduct({ productId }: { productId: string }) {
             ...query,
             data: query.isFetching || query.error ? undefined : query.data,
           }}
-          skeleton={['card', 'rows']}
+          skeleton={<FormSkeleton fieldCounts={[1, 3, 3]} />}
         >
           {() => (
             <EmptyState

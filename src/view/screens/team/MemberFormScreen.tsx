@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '../../../design-system';
 import { useListTeamMembersQuery } from '../../../shared/redux/teamApi';
 import type { ScreenProps } from '../../../shared/routes';
+import { FormSkeleton } from '../../elements/FormSkeleton';
 import { QueryContent } from '../../elements/QueryContent';
 import { Screen } from '../../elements/Screen';
 import { ScrollContent } from '../../elements/ScrollContent';
@@ -25,7 +26,10 @@ export function MemberFormScreen({
   return (
     <Screen title={t('team.form.editTitle')} onBack={navigation.goBack}>
       <ScrollContent>
-        <QueryContent query={teamQuery} skeleton={['card', 'card']}>
+        <QueryContent
+          query={teamQuery}
+          skeleton={<FormSkeleton fieldCounts={[3]} />}
+        >
           {() => (
             <EmptyState
               icon={UserX}
