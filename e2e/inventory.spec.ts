@@ -241,3 +241,22 @@ test('scrolling reaches the last product of a long list', async ({
     await expect(page.getByText('Item 349')).toBeVisible({ timeout: 1000 });
   }).toPass();
 });
+
+test('a search typed while the products load filters them once they arrive', async ({
+  store,
+  openApp,
+}) => {
+  const page = await openApp(store.retailer, 'retailer');
+  let releaseRequests = () => {};
+  const release = new Promise<void>(resolve => (releaseRequests = resolve));
+  await page.route('**/api/products**', async route => {
+    await release;
+    await route.continue();
+  });
+  await page.getByRole('tab', { name: 'Inventory' }).click();
+
+  await page.getByLabel('Search name or SKU').fill('banana');
+  releaseRequests();
+
+  await expect(getRows(page).filter({ visible: true })).toHaveText([/Banana/]);
+});

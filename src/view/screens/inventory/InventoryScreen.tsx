@@ -34,6 +34,8 @@ export function InventoryScreen() {
   const { selectedIds, stopSelecting } = selection;
   const products = query.data ?? [];
   const hasProducts = products.length > 0;
+  // The filters show while the list loads, so that its rows replace the skeleton without moving.
+  const hasFilters = hasProducts || (!query.data && !query.error);
 
   const header: ScreenHeaderProps = selectedIds
     ? {
@@ -65,7 +67,7 @@ export function InventoryScreen() {
     <Screen
       {...header}
       toolbar={
-        hasProducts && (
+        hasFilters && (
           <InventoryToolbar
             products={products}
             filter={filter}
@@ -88,7 +90,7 @@ export function InventoryScreen() {
         selection={selection}
         onRefresh={query.refetch}
         header={
-          hasProducts ? (
+          hasFilters ? (
             <Row
               wrap={hasLargeText}
               justify="space-between"
