@@ -15,6 +15,7 @@ import {
   useLayout,
   useTheme,
 } from '../../design-system';
+import { useAccount } from '../../hooks/useAccount';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServerTime } from '../../hooks/useServerTime';
 import type { Order } from '../../shared/api/schema.generated';
@@ -22,7 +23,12 @@ import { useAppSelector } from '../../shared/redux/hooks';
 import { selectNewerOrder } from '../../shared/redux/ordersApi';
 import { AcceptCountdown, UrgencyStripe } from './AcceptCountdown';
 import { LateBadge, LateOutline, OrderStatusBadge } from './OrderStatusBadge';
-import { countItems, describeProgress, isInProgress } from './orderText';
+import {
+  countItems,
+  describePickedCount,
+  describeProgress,
+  isInProgress,
+} from './orderText';
 import { PendingOrderActions } from './PendingOrderActions';
 import { Perforation } from './Perforation';
 import { ProductThumbnail } from './ProductThumbnail';
@@ -149,7 +155,13 @@ function ProductRow({
 function ProgressRow({ order }: { order: Order }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const { hasLargeText } = useLayout();
+  const { role } = useAccount();
   const nowMs = useServerTime(DAY_CHANGE_INTERVAL_MS);
+  const progress =
+    role === 'picker' && order.status === 'preparing'
+      ? describePickedCount(order, t)
+      : describeProgress(order, t, formatters);
   const time =
     isInProgress(order) && order.readyBy
       ? t('orders.due', { time: formatters.formatMoment(order.readyBy, nowMs) })
@@ -158,18 +170,20 @@ function ProgressRow({ order }: { order: Order }) {
           nowMs,
         );
   return (
-    <Row gap="sm">
-      <Column fill>
-        <Text variant="bodyMedium" color="textSecondary" numberOfLines={2}>
-          {describeProgress(order, t, formatters)}
-        </Text>
-      </Column>
+    <Row wrap={hasLargeText} gap="sm">
+      <Text
+        variant="bodyMedium"
+        color="textSecondary"
+        numberOfLines={2}
+        style={hasLargeText ? styles.fullWidth : styles.fill}
+      >
+        {progress}
+      </Text>
       <LateBadge order={order} />
       <Text
         variant="caption"
         color="textTertiary"
-        align="right"
-        style={styles.time}
+        style={!hasLargeText && styles.time}
       >
         {time}
       </Text>
@@ -183,5 +197,7 @@ const styles = StyleSheet.create({
   footer: { paddingHorizontal: 14, paddingVertical: SPACING.md },
   thumbnails: { gap: 6 },
   shrink: { flexShrink: 1 },
-  time: { maxWidth: '45%' },
+  fill: { flex: 1 },
+  fullWidth: { width: '100%' },
+  time: { maxWidth: '45%', textAlign: 'right' },
 });

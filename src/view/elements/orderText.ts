@@ -15,6 +15,16 @@ export function countResolvedItems(order: Order): number {
   return order.items.filter(item => item.picked || item.unavailable).length;
 }
 
+/** Says how many of the order's lines need no more picking. */
+export function describePickedCount(order: Order, t: TFunction): string {
+  return t(
+    order.items.some(item => item.unavailable)
+      ? 'picking.checklist.doneCount'
+      : 'orders.progress.pickedCount',
+    { pickedCount: countResolvedItems(order), count: order.items.length },
+  );
+}
+
 /** The system's reasons are translated by code; a person's reason is shown as they wrote it. */
 function describeCancellation(
   { cancelReasonCode: code, cancelReason }: Order,

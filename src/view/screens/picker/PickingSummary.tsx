@@ -13,7 +13,11 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useServerTime } from '../../../hooks/useServerTime';
 import type { Order } from '../../../shared/api/schema.generated';
 import { LateBadge } from '../../elements/OrderStatusBadge';
-import { countResolvedItems, describeProgress } from '../../elements/orderText';
+import {
+  countResolvedItems,
+  describePickedCount,
+  describeProgress,
+} from '../../elements/orderText';
 
 const REFRESH_INTERVAL_MS = 10_000;
 const MINUTE_MS = 60_000;
@@ -32,14 +36,7 @@ export function PickingSummary({ order }: { order: Order }) {
 
 function PickingProgress({ order }: { order: Order }) {
   const { t } = useTranslation();
-  const pickedCount = countResolvedItems(order);
-  const hasUnavailableItem = order.items.some(item => item.unavailable);
-  const progress = t(
-    hasUnavailableItem
-      ? 'picking.checklist.doneCount'
-      : 'orders.progress.pickedCount',
-    { pickedCount, count: order.items.length },
-  );
+  const progress = describePickedCount(order, t);
   return (
     <>
       <Row wrap justify="space-between" gap="sm">
@@ -50,7 +47,7 @@ function PickingProgress({ order }: { order: Order }) {
         </Row>
       </Row>
       <ProgressBar
-        fraction={pickedCount / order.items.length}
+        fraction={countResolvedItems(order) / order.items.length}
         accessibilityLabel={progress}
       />
     </>
