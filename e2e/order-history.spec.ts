@@ -59,3 +59,19 @@ test('a history search without a match says so', async ({
 
   await expect(page.getByText('No matching orders')).toBeVisible();
 });
+
+test('Show all orders clears a search without a match', async ({
+  backend,
+  store,
+  openApp,
+}) => {
+  await backend.placeOrder(store);
+  const page = await openApp(store.retailer, 'retailer', '/history');
+  await page.getByLabel('Order number or customer name').fill('Zoe');
+
+  await page.getByRole('button', { name: 'Show all orders' }).click();
+
+  await expect(
+    page.getByTestId('order-1001').filter({ visible: true }),
+  ).toBeVisible();
+});

@@ -39,6 +39,36 @@ test('the selected order is marked in the list and shown beside it', async ({
   );
 });
 
+test('the detail pane asks for a selection only once the list has an order', async ({
+  backend,
+  store,
+  openApp,
+}) => {
+  const page = await openApp(store.retailer, 'retailer', '/orders');
+  await expect(
+    page.getByRole('heading', { name: 'No orders here yet' }),
+  ).toBeVisible();
+  await expect(getDetailPane(page)).toHaveText('Order details appear here.');
+
+  await backend.placeOrder(store);
+
+  await expect(getDetailPane(page)).toContainText('Tap an order in the list');
+});
+
+test('a picker’s card counts the lines as they are picked', async ({
+  backend,
+  store,
+  openApp,
+}) => {
+  await createGroceryOrder(backend, store, 'preparing');
+  const page = await openApp(store.picker, 'picker');
+  await selectOrder(page);
+
+  await page.getByRole('checkbox', { name: 'Whole milk' }).click();
+
+  await expect(getOrderCard(page, '1001')).toContainText('1 of 3 picked');
+});
+
 test('a retailer takes an order from pending to completed without leaving the split view', async ({
   backend,
   store,

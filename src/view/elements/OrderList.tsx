@@ -1,16 +1,14 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, Entrance, Skeleton, SPACING } from '../../design-system';
+import { Entrance, Skeleton, SPACING } from '../../design-system';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { Order } from '../../shared/api/schema.generated';
 import {
   useListOrdersInfiniteQuery,
   type OrderListQuery,
 } from '../../shared/redux/ordersApi';
+import { NoMatchingOrders, NoOrders } from './NoOrders';
 import { OrderListItem } from './OrderListItem';
 import { QueryContent } from './QueryContent';
 import { useContentPadding } from './ScrollContent';
@@ -18,26 +16,10 @@ import { useContentPadding } from './ScrollContent';
 // By default the list holds its position, which would leave a new first order above the top edge.
 const SCROLL_ANCHORING = { disabled: true };
 
-export function NoOrders({ tab, search }: OrderListQuery) {
-  const { t } = useTranslation();
-  return search ? (
-    <EmptyState
-      icon={SearchX}
-      title={t('orders.history.noMatchTitle')}
-      message={t('orders.history.noMatchMessage')}
-    />
-  ) : (
-    <EmptyState
-      icon={ReceiptText}
-      title={t('orders.emptyTitle')}
-      message={t(`orders.emptyMessage.${tab}`)}
-    />
-  );
-}
-
 export interface OrderListProps extends OrderListQuery {
   selectedOrderId?: string;
   onOpen: (orderId: string) => void;
+  onClearSearch?: () => void;
 }
 
 /** One tab of orders, with paging, pull-to-refresh and every state. */
@@ -46,6 +28,7 @@ export const OrderList = memo(function OrderListView({
   search,
   selectedOrderId,
   onOpen,
+  onClearSearch,
 }: OrderListProps) {
   const query = useListOrdersInfiniteQuery(search ? { tab, search } : { tab });
   const { currentData, hasNextPage, fetchNextPage, isFetchingNextPage } = query;
@@ -91,7 +74,13 @@ export const OrderList = memo(function OrderListView({
           query={{ ...query, data: orders }}
           skeleton={['card', 'card', 'card']}
         >
-          {() => <NoOrders tab={tab} search={search} />}
+          {() =>
+            search ? (
+              <NoMatchingOrders onClear={onClearSearch} />
+            ) : (
+              <NoOrders tab={tab} />
+            )
+          }
         </QueryContent>
       }
     />

@@ -1,8 +1,7 @@
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ComponentType, PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Column, EmptyState } from '../../design-system';
 import type { OrderSelection } from '../../hooks/useOrderSelection';
+import type { OrderListQuery } from '../../shared/redux/ordersApi';
+import { NoSelection } from './NoSelection';
 import { SplitView } from './SplitView';
 
 export interface OrderViewProps {
@@ -11,17 +10,19 @@ export interface OrderViewProps {
 }
 
 interface OrderSplitViewProps {
+  /** The query of the list in `children`. */
+  listQuery: OrderListQuery;
   selection: OrderSelection;
   orderView: ComponentType<OrderViewProps>;
 }
 
 /** Shows the selected order beside `children`, a Screen that lists orders. */
 export function OrderSplitView({
+  listQuery,
   selection: { selectedOrderId, clearSelection },
   orderView: OrderView,
   children,
 }: PropsWithChildren<OrderSplitViewProps>) {
-  const { t } = useTranslation();
   return (
     <SplitView
       list={children}
@@ -34,16 +35,7 @@ export function OrderSplitView({
           />
         )
       }
-      placeholder={
-        <Column fill justify="center">
-          <EmptyState
-            icon={ReceiptText}
-            tone="neutral"
-            title={t('orders.selection.emptyTitle')}
-            message={t('orders.selection.emptyMessage')}
-          />
-        </Column>
-      }
+      placeholder={<NoSelection {...listQuery} />}
     />
   );
 }

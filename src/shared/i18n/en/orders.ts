@@ -24,12 +24,17 @@ export const orders = {
     packed: 'Packed orders wait here until they’re handed over.',
     completed: 'Orders you’ve finished are kept here.',
   },
+  noIntakeMessage: {
+    paused: 'Orders are paused. New ones can arrive once you resume.',
+    closed: 'Your store is closed. New orders can arrive once it opens.',
+  },
   history: {
     title: 'Order history',
     subtitle: 'Every order, newest first',
     open: 'Search order history',
     search: 'Order number or customer name',
     searchPlaceholder: 'Number or customer',
+    showAll: 'Show all orders',
     noMatchTitle: 'No matching orders',
     noMatchMessage:
       'Check the order number, or try the start of the customer’s name.',
@@ -37,6 +42,7 @@ export const orders = {
   selection: {
     emptyTitle: 'No order selected',
     emptyMessage: 'Tap an order in the list to work on it here.',
+    emptyListMessage: 'Order details appear here.',
   },
   announcement_one: 'New order #{{number}}',
   announcement_other: '{{count}} new orders',

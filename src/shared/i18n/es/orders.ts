@@ -25,12 +25,17 @@ export const orders = {
     packed: 'Los pedidos listos esperan aquí hasta que se entregan.',
     completed: 'Aquí quedan los pedidos que terminaste.',
   },
+  noIntakeMessage: {
+    paused: 'Los pedidos están en pausa. Podrán llegar cuando reanudes.',
+    closed: 'Tu tienda está cerrada. Podrán llegar pedidos cuando abra.',
+  },
   history: {
     title: 'Historial',
     subtitle: 'Los más recientes primero',
     open: 'Buscar en el historial',
     search: 'Número de pedido o nombre del cliente',
     searchPlaceholder: 'Número o cliente',
+    showAll: 'Ver todos los pedidos',
     noMatchTitle: 'Ningún pedido coincide',
     noMatchMessage:
       'Revisa el número o prueba con el inicio del nombre del cliente.',
@@ -38,6 +43,7 @@ export const orders = {
   selection: {
     emptyTitle: 'Ningún pedido seleccionado',
     emptyMessage: 'Toca un pedido de la lista para atenderlo aquí.',
+    emptyListMessage: 'Aquí verás los detalles de cada pedido.',
   },
   announcement_one: 'Pedido nuevo #{{number}}',
   announcement_many: '{{count}} pedidos nuevos',

@@ -6,7 +6,7 @@ import { Button, Entrance, SectionHeader } from '../../../design-system';
 import { useOpenOrder } from '../../../hooks/useOpenOrder';
 import { usePendingOrders } from '../../../hooks/usePendingOrders';
 import { CancelOrderSheet } from '../../elements/CancelOrderSheet';
-import { NoOrders } from '../../elements/OrderList';
+import { NoOrders } from '../../elements/NoOrders';
 import { OrderListItem } from '../../elements/OrderListItem';
 import { QueryContent } from '../../elements/QueryContent';
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useOrderSelection } from '../../../hooks/useOrderSelection';
@@ -18,8 +18,13 @@ export function OrderHistoryScreen({
   const selection = useOrderSelection();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const clearSearch = useCallback(() => setSearchText(''), []);
   return (
-    <OrderSplitView selection={selection} orderView={OrderDetail}>
+    <OrderSplitView
+      listQuery={{ tab: 'history', search }}
+      selection={selection}
+      orderView={OrderDetail}
+    >
       <Screen
         title={t('orders.history.title')}
         subtitle={t('orders.history.subtitle')}
@@ -38,6 +43,7 @@ export function OrderHistoryScreen({
           search={search}
           selectedOrderId={selection.selectedOrderId}
           onOpen={selection.openOrder}
+          onClearSearch={clearSearch}
         />
       </Screen>
     </OrderSplitView>

@@ -38,7 +38,11 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>) {
       : t('orders.noneWaiting'));
 
   return (
-    <OrderSplitView selection={selection} orderView={OrderDetail}>
+    <OrderSplitView
+      listQuery={{ tab }}
+      selection={selection}
+      orderView={OrderDetail}
+    >
       <Screen
         title={t('orders.title')}
         subtitle={lastUpdateText ?? waitingText}

@@ -23,7 +23,11 @@ export function PickerQueueScreen() {
     label: t(`orders.tabs.${value}`),
   }));
   return (
-    <OrderSplitView selection={selection} orderView={PickerOrder}>
+    <OrderSplitView
+      listQuery={{ tab }}
+      selection={selection}
+      orderView={PickerOrder}
+    >
       <Screen
         title={t('orders.queue.title')}
         subtitle={isCompact ? displayName : `${displayName} · ${storeName}`}
