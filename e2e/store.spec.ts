@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test';
 import type { Store, StoreHours } from '../src/shared/api/schema.generated';
 import type { Backend, FixtureStore } from './support/Backend';
 import { pickDateTime } from './support/dateTimePicker';
+import { SMALL_PHONE } from './support/displays';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { enterHours, OVERLAPPING_RANGES } from './support/storeSettings';
 
 const getChip = (page: Page) =>
@@ -222,4 +224,33 @@ test('a new store’s checklist leads to the hours and counts them as done', asy
   await saveSettings(page);
 
   await expect(page.getByText('1 of 3 done')).toBeVisible();
+});
+
+test('a small phone shows the Dashboard’s first Accept without scrolling', async ({
+  backend,
+  store,
+  openApp,
+}) => {
+  await backend.placeOrder(store);
+  const page = await openApp(store.retailer, 'retailer');
+
+  await page.setViewportSize(SMALL_PHONE);
+
+  await expect(getButton(page, 'Accept')).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+test('a paused store’s empty list says that orders are paused', async ({
+  store,
+  openApp,
+}) => {
+  const page = await openApp(store.retailer, 'retailer');
+
+  await pressButton(page, 'Pause orders');
+  await pressButton(page, '30 min');
+
+  await expect(
+    page.getByText('Orders are paused. New ones can arrive once you resume.'),
+  ).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { SectionHeader } from '../../../design-system';
+import { SectionHeader, useLayout } from '../../../design-system';
+import { usePendingOrders } from '../../../hooks/usePendingOrders';
 import type { Dashboard } from '../../../shared/api/schema.generated';
 import { DaySummary } from './DaySummary';
 import { NewOrders } from './NewOrders';
@@ -14,6 +15,8 @@ import { UnattendedNotice } from './UnattendedNotice';
 /** The setup checklist leads until the first order, and then follows the orders until it is complete. */
 export function DashboardContent({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
+  const hasPendingOrders = !!usePendingOrders().data?.length;
   const { store, setup } = dashboard;
   const isComplete = isSetupComplete(setup);
 
@@ -27,12 +30,17 @@ export function DashboardContent({ dashboard }: { dashboard: Dashboard }) {
       </>
     );
   }
+  // The keys keep an open sheet mounted when the two sections swap.
+  const quickActions = <QuickActions key="quickActions" store={store} />;
+  const newOrders = <NewOrders key="newOrders" />;
   return (
     <>
       <UnattendedNotice />
       <DaySummary dashboard={dashboard} />
-      <QuickActions store={store} />
-      <NewOrders />
+      {/* A compact screen has room for one of them under the summary. */}
+      {isCompact && hasPendingOrders
+        ? [newOrders, quickActions]
+        : [quickActions, newOrders]}
       {!isComplete && (
         <>
           <SectionHeader title={t('dashboard.setup.remaining')} />
