@@ -81,7 +81,6 @@ function SettingRow({
       <ListRow
         leading={<IconTile {...SETTING_TILES[name]} />}
         title={title}
-
         trailing={
           <Switch
             value={value}

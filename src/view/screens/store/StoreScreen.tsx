@@ -75,7 +75,6 @@ export function StoreScreen({ navigation }: TabScreenProps<'Store'>) {
             <ActionButton
               size="lg"
               label={t('common.save')}
-
               isLoading={form.isSaving}
               onPress={submitForm}
             />
