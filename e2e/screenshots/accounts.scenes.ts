@@ -4,7 +4,7 @@ import {
   setPasswordFromMail,
 } from '../support/accounts';
 import { expect } from '../support/fixtures';
-import { failRequests, goOffline } from '../support/network';
+import { failRequests, goOffline, stallRequests } from '../support/network';
 import { defineScene } from './defineScene';
 
 defineScene('forgot-password-empty', async ({ page }) => {
@@ -16,6 +16,24 @@ defineScene('forgot-password-empty', async ({ page }) => {
 defineScene('forgot-password-failed', async ({ page }) => {
   await failRequests(page);
   await page.goto('/forgot-password?email=maria@example.test');
+  await page.getByRole('button', { name: 'Send reset link' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  return page;
+});
+
+defineScene('forgot-password-sending', async ({ page }) => {
+  await stallRequests(page);
+  await page.goto('/forgot-password?email=maria@example.test');
+  const button = page.getByRole('button', { name: 'Send reset link' });
+  await button.click();
+  await expect(button).toHaveAttribute('aria-busy', 'true');
+  return page;
+});
+
+defineScene('forgot-password-offline', async ({ page }) => {
+  await page.goto('/forgot-password?email=maria@example.test');
+  await expect(page.getByText('Send reset link')).toBeVisible();
+  await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Send reset link' }).click();
   await expect(page.getByRole('alert')).toBeVisible();
   return page;
@@ -39,6 +57,18 @@ defineScene('change-password-offline', async ({ store, openApp }) => {
   const page = await openApp(store.retailer, 'retailer', '/help/password');
   await expect(page.getByLabel('New password')).toBeVisible();
   await goOffline(page);
+  return page;
+});
+
+defineScene('change-password-failed', async ({ store, openApp }) => {
+  const page = await openApp(store.retailer, 'retailer', '/help/password');
+  await page.getByLabel('Current password').fill(store.retailer.password);
+  await page.getByLabel('New password').fill('a long new password');
+  await failRequests(page);
+  await page.getByRole('button', { name: 'Save password' }).click();
+  await expect(
+    page.getByText('Something went wrong on our side'),
+  ).toBeVisible();
   return page;
 });
 
