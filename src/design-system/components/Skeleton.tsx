@@ -7,7 +7,7 @@ import { Card, ListCard } from './Card';
 import { Pulse } from './Pulse';
 import { Column, Row } from './Stack';
 
-type SkeletonShape = 'summary' | 'card' | 'rows';
+type SkeletonShape = 'summary' | 'card' | 'rows' | 'field' | 'fields';
 
 function Block({
   width = '100%',
@@ -38,6 +38,19 @@ function SkeletonRow() {
   );
 }
 
+function FieldsCard({ fieldCount }: { fieldCount: number }) {
+  return (
+    <Card style={styles.fields}>
+      {Array.from({ length: fieldCount }, (_, index) => (
+        <Column key={index} gap="sm">
+          <Block width="30%" height={14} />
+          <Block height={SIZE.button} />
+        </Column>
+      ))}
+    </Card>
+  );
+}
+
 const SHAPES: Record<SkeletonShape, () => ReactElement> = {
   summary: () => (
     <Card style={styles.summary}>
@@ -59,6 +72,8 @@ const SHAPES: Record<SkeletonShape, () => ReactElement> = {
       ))}
     </ListCard>
   ),
+  field: () => <FieldsCard fieldCount={1} />,
+  fields: () => <FieldsCard fieldCount={3} />,
 };
 
 // The start of a request re-renders its screen, just after the skeleton has mounted.
@@ -83,6 +98,7 @@ export function Skeleton({ shapes }: { shapes: readonly SkeletonShape[] }) {
 const styles = StyleSheet.create({
   shapes: { gap: SPACING.md },
   summary: { gap: SPACING.md, borderRadius: RADIUS.summary },
+  fields: { gap: SPACING.lg },
   block: { borderRadius: RADIUS.control },
   row: { paddingVertical: SPACING.md },
 });

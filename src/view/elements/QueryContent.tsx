@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Skeleton } from '../../design-system';
 import { translateError } from '../../shared/i18n/translateError';
@@ -32,8 +32,7 @@ export function QueryError({ query }: { query: QueryState<unknown> }) {
 
 interface QueryContentProps<Data> {
   query: QueryState<Data>;
-  /** The shapes of a Skeleton, or an element to show in its place. */
-  skeleton: ComponentProps<typeof Skeleton>['shapes'][number][] | ReactElement;
+  skeleton: ComponentProps<typeof Skeleton>['shapes'];
   children: (data: Data) => ReactNode;
 }
 
@@ -49,5 +48,5 @@ export function QueryContent<Data>({
   if (query.error) {
     return <QueryError query={query} />;
   }
-  return Array.isArray(skeleton) ? <Skeleton shapes={skeleton} /> : skeleton;
+  return <Skeleton shapes={skeleton} />;
 }

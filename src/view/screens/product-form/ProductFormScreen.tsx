@@ -9,7 +9,6 @@ import type { ScreenProps } from '../../../shared/routes';
 import { ActionButton } from '../../elements/ActionButton';
 import { DiscardChangesGuard } from '../../elements/DiscardChangesGuard';
 import { FormErrorBanner } from '../../elements/FormErrorBanner';
-import { FormSkeleton } from '../../elements/FormSkeleton';
 import { QueryContent } from '../../elements/QueryContent';
 import { Screen } from '../../elements/Screen';
 import { FormContent, ScrollContent } from '../../elements/ScrollContent';
@@ -50,7 +49,7 @@ function ExistingProduct({ productId }: { productId: string }) {
             ...query,
             data: query.isFetching || query.error ? undefined : query.data,
           }}
-          skeleton={<FormSkeleton fieldCounts={[1, 3, 3]} />}
+          skeleton={['field', 'fields', 'fields']}
         >
           {() => (
             <EmptyState

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '../../../design-system';
 import { useListTeamMembersQuery } from '../../../shared/redux/teamApi';
 import type { ScreenProps } from '../../../shared/routes';
-import { FormSkeleton } from '../../elements/FormSkeleton';
 import { QueryContent } from '../../elements/QueryContent';
 import { Screen } from '../../elements/Screen';
 import { ScrollContent } from '../../elements/ScrollContent';
@@ -26,10 +25,7 @@ export function MemberFormScreen({
   return (
     <Screen title={t('team.form.editTitle')} onBack={navigation.goBack}>
       <ScrollContent>
-        <QueryContent
-          query={teamQuery}
-          skeleton={<FormSkeleton fieldCounts={[3]} />}
-        >
+        <QueryContent query={teamQuery} skeleton={['fields']}>
           {() => (
             <EmptyState
               icon={UserX}
