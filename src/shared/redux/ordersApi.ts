@@ -27,6 +27,14 @@ export interface OrderListQuery {
   search?: string;
 }
 
+/** Leaves out an empty `search`, so that a tab has one cache entry. */
+export function createOrderListQuery(
+  tab: OrderTab,
+  search?: string,
+): OrderListQuery {
+  return search ? { tab, search } : { tab };
+}
+
 // Open orders arrive in one page where they can, so that alerts and offline reading cover all of them.
 const PAGE_SIZES: Partial<Record<OrderTab, number>> = {
   pending: 100,

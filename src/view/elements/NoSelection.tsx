@@ -1,7 +1,11 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { Column, EmptyState, Text } from '../../design-system';
-import { ordersApi, type OrderListQuery } from '../../shared/redux/ordersApi';
+import {
+  createOrderListQuery,
+  ordersApi,
+  type OrderListQuery,
+} from '../../shared/redux/ordersApi';
 
 const { useInfiniteQueryState: useCachedOrderList } =
   ordersApi.endpoints.listOrders;
@@ -9,9 +13,7 @@ const { useInfiniteQueryState: useCachedOrderList } =
 /** The detail pane without an order. It asks for a selection only if the list of `tab` and `search` has an order. */
 export function NoSelection({ tab, search }: OrderListQuery) {
   const { t } = useTranslation();
-  const { currentData } = useCachedOrderList(
-    search ? { tab, search } : { tab },
-  );
+  const { currentData } = useCachedOrderList(createOrderListQuery(tab, search));
   const hasOrders = currentData?.pages.some(page => page.items.length > 0);
   return (
     <Column fill justify="center">

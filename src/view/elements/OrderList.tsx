@@ -5,6 +5,7 @@ import { Entrance, Skeleton, SPACING } from '../../design-system';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { Order } from '../../shared/api/schema.generated';
 import {
+  createOrderListQuery,
   useListOrdersInfiniteQuery,
   type OrderListQuery,
 } from '../../shared/redux/ordersApi';
@@ -30,7 +31,7 @@ export const OrderList = memo(function OrderListView({
   onOpen,
   onClearSearch,
 }: OrderListProps) {
-  const query = useListOrdersInfiniteQuery(search ? { tab, search } : { tab });
+  const query = useListOrdersInfiniteQuery(createOrderListQuery(tab, search));
   const { currentData, hasNextPage, fetchNextPage, isFetchingNextPage } = query;
   const orders = useMemo(
     () => currentData?.pages.flatMap(page => page.items),
