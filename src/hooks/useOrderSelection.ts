@@ -1,14 +1,13 @@
 import {
-  useFocusEffect,
   useNavigation,
   useRoute,
   type NavigationProp,
   type RouteProp,
 } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { BackHandler } from 'react-native';
 import { useLayout } from '../design-system';
 import type { OrderSelectionParams } from '../shared/routes';
+import { useBackPress } from './useBackPress';
 import { useOpenOrder } from './useOpenOrder';
 
 type ListRoutes = Record<string, OrderSelectionParams | undefined>;
@@ -31,26 +30,16 @@ export function useOrderSelection(): OrderSelection {
     (orderId: string | undefined) => navigation.setParams({ orderId }),
     [navigation],
   );
-  const isListHidden = !isTablet && selectedOrderId !== undefined;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (isListHidden) {
-        const subscription = BackHandler.addEventListener(
-          'hardwareBackPress',
-          () => {
-            selectOrder(undefined);
-            return true;
-          },
-        );
-        return () => subscription.remove();
-      }
-    }, [isListHidden, selectOrder]),
+  const clearSelection = useCallback(
+    () => selectOrder(undefined),
+    [selectOrder],
   );
+  const isListHidden = !isTablet && selectedOrderId !== undefined;
+  useBackPress(clearSelection, isListHidden);
 
   return {
     selectedOrderId,
     openOrder: isTablet ? selectOrder : pushOrder,
-    clearSelection: () => selectOrder(undefined),
+    clearSelection,
   };
 }

@@ -6,7 +6,7 @@ import {
   useState,
   type RefObject,
 } from 'react';
-import { BackHandler } from 'react-native';
+import { useBackPress } from '../../hooks/useBackPress';
 import { DiscardChangesSheet } from './DiscardChangesGuard';
 
 export type LeaveInterceptor = (leave: () => void) => void;
@@ -25,18 +25,13 @@ export function TabLeaveGuard({ onDiscard }: { onDiscard: () => void }) {
   useFocusEffect(
     useCallback(() => {
       interceptorRef.current = leave => setBlocked({ leave });
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          setBlocked({ leave: navigation.goBack });
-          return true;
-        },
-      );
       return () => {
         interceptorRef.current = null;
-        subscription.remove();
       };
-    }, [interceptorRef, navigation]),
+    }, [interceptorRef]),
+  );
+  useBackPress(
+    useCallback(() => setBlocked({ leave: navigation.goBack }), [navigation]),
   );
 
   return (

@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useBackPress } from '../../../hooks/useBackPress';
 
 export type Selection = ReturnType<typeof useSelection>;
 
@@ -20,20 +19,7 @@ export function useSelection() {
     [],
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      if (isSelecting) {
-        const subscription = BackHandler.addEventListener(
-          'hardwareBackPress',
-          () => {
-            stopSelecting();
-            return true;
-          },
-        );
-        return () => subscription.remove();
-      }
-    }, [isSelecting, stopSelecting]),
-  );
+  useBackPress(stopSelecting, isSelecting);
 
   return { selectedIds, setSelectedIds, toggleId, stopSelecting };
 }
