@@ -5,7 +5,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Animated, {
@@ -47,7 +47,8 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   const [tabLayouts, setTabLayouts] = useState<Record<string, LayoutRectangle>>(
     {},
   );
-  const selectedKey = state.routes[state.index].key;
+  // The bar follows after the frame that shows the tab's screen.
+  const selectedKey = useDeferredValue(state.routes[state.index].key);
 
   const selectTab = useCallback(
     (routeKey: string, name: TabName) => {
@@ -155,7 +156,7 @@ const TabButton = memo(function TabButtonView({
   );
 });
 
-function SelectionIndicator({
+const SelectionIndicator = memo(function SelectionIndicatorView({
   layout: { x, width },
 }: {
   layout: LayoutRectangle;
@@ -173,7 +174,7 @@ function SelectionIndicator({
       <GradientFill stops={colors.primaryGradient} />
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -17,7 +18,7 @@ export interface TextProps extends NativeTextProps {
   align?: keyof typeof alignStyles;
 }
 
-export function Text({
+export const Text = memo(function TextView({
   variant = 'body',
   color = 'textPrimary',
   align,
@@ -37,7 +38,7 @@ export function Text({
       {...props}
     />
   );
-}
+});
 
 const variantStyles = StyleSheet.create(TYPOGRAPHY);
 

@@ -33,7 +33,7 @@ export function Touchable({
   const animatePress = (toValue: number) =>
     Animated.timing(pressProgress, {
       toValue,
-      duration: MOTION.pressDurationMs,
+      duration: isMotionReduced ? 0 : MOTION.pressDurationMs,
       useNativeDriver: true,
     }).start();
   // New interpolations would be attached to the native driver again on every render.
