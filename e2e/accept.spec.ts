@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { getOrderCard, getVisibleText } from './support/locators';
 
 test('an order placed while the dashboard is open can be accepted from it', async ({
   backend,
@@ -6,11 +7,10 @@ test('an order placed while the dashboard is open can be accepted from it', asyn
   openApp,
 }) => {
   const page = await openApp(store.retailer, 'retailer');
-  await expect(page.getByText('No orders here yet')).toBeVisible();
+  await expect(getVisibleText(page, 'No orders here yet')).toBeVisible();
 
   await backend.placeOrder(store);
-  await page
-    .getByTestId('order-1001')
+  await getOrderCard(page, '1001')
     .getByRole('button', { name: 'Accept', exact: true })
     .click();
 

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { getOrderCard, getVisibleText } from './support/locators';
 
 test.describe('on a device set to Spanish', () => {
   test.use({ locale: 'es-ES' });
@@ -19,10 +20,7 @@ test.describe('on a device set to Spanish', () => {
     await page.getByRole('tab', { name: /^Pedidos/ }).click();
 
     await backend.placeOrder(store);
-    const order = page
-      .getByTestId('order-1001')
-      .filter({ visible: true })
-      .last();
+    const order = getOrderCard(page, '1001').filter({ visible: true }).last();
     await expect(order).toContainText('8,40 €');
     await order.getByRole('button', { name: /^Aceptar/ }).click();
 
@@ -57,7 +55,7 @@ test('the language chosen in Help applies at once to the screens behind it', asy
   await page.getByRole('button', { name: 'Atrás' }).click();
 
   await expect(page.getByText('Ingresos de hoy')).toBeVisible();
-  await expect(page.getByText('0,00 US$')).toBeVisible();
+  await expect(getVisibleText(page, '0,00 US$')).toBeVisible();
   await expect(page.getByText('Abierta todo el día')).toBeVisible();
 });
 

@@ -1,5 +1,9 @@
 import { expect, test } from './support/fixtures';
-import { getButton, getOrderCard } from './support/locators';
+import {
+  getButton,
+  getOrderCard,
+  getVisibleByTestId,
+} from './support/locators';
 
 // The other specs run with Reduce Motion on.
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
@@ -14,5 +18,7 @@ test('an order is opened, accepted and assigned while screens and sheets animate
   await getButton(page, 'Assign picker').click();
   await page.getByRole('button', { name: /Jonas/ }).click();
 
-  await expect(page.getByTestId('order-status')).toHaveText('Preparing');
+  await expect(getVisibleByTestId(page, 'order-status')).toHaveText(
+    'Preparing',
+  );
 });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Order } from '../src/shared/api/schema.generated';
 import { expect, test } from './support/fixtures';
-import { getButton, getVisibleText } from './support/locators';
+import { getButton, getOrderCard, getVisibleText } from './support/locators';
 
 async function assignMember(
   page: Page,
@@ -115,7 +115,7 @@ test('check 4: assign picker, the order becomes preparing and appears in the pic
   await expect(
     pickerPage.getByRole('tab', { name: /^Preparing/, selected: true }),
   ).toBeVisible();
-  await expect(pickerPage.getByTestId('order-1001')).toBeVisible();
+  await expect(getOrderCard(pickerPage, '1001')).toBeVisible();
 });
 
 test.describe('check 5: packed guard', () => {
@@ -159,7 +159,7 @@ test('a rejected order is listed under Cancelled with its reason', async ({
   await getButton(page, 'Reject order').click();
   await page.getByRole('tab', { name: 'Cancelled' }).click();
 
-  await expect(page.getByTestId('order-1001')).toContainText(
+  await expect(getOrderCard(page, '1001')).toContainText(
     'Out of stock: No bread today',
   );
 });

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { getOrderCard } from './support/locators';
 
 test('scrolling history loads the next page', async ({
   backend,
@@ -9,13 +10,11 @@ test('scrolling history loads the next page', async ({
     Array.from({ length: 30 }, () => backend.placeOrder(store)),
   );
   const page = await openApp(store.retailer, 'retailer', '/history');
-  await page.getByTestId('order-1030').filter({ visible: true }).hover();
+  await getOrderCard(page, '1030').hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
-    await expect(
-      page.getByTestId('order-1001').filter({ visible: true }),
-    ).toBeInViewport({ timeout: 500 });
+    await expect(getOrderCard(page, '1001')).toBeInViewport({ timeout: 500 });
   }).toPass();
 });
 
@@ -71,7 +70,5 @@ test('Show all orders clears a search without a match', async ({
 
   await page.getByRole('button', { name: 'Show all orders' }).click();
 
-  await expect(
-    page.getByTestId('order-1001').filter({ visible: true }),
-  ).toBeVisible();
+  await expect(getOrderCard(page, '1001')).toBeVisible();
 });

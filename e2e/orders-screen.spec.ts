@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Backend, FixtureStore } from './support/Backend';
 import { expect, test } from './support/fixtures';
+import { getOrderCard, getVisibleByTestId } from './support/locators';
 import { API_REQUESTS } from './support/network';
 
 const LAST_UPDATE_TEXT = /^Last update \d\d:\d\d$/;
@@ -64,9 +65,7 @@ test('the Pending list keeps its scroll position during a visit to Active', asyn
   await getListItem(page, '1005').scrollIntoViewIfNeeded();
 
   await page.getByRole('tab', { name: 'Active' }).click();
-  await expect(
-    page.getByTestId('order-1005').filter({ visible: true }),
-  ).toBeHidden();
+  await expect(getOrderCard(page, '1005')).toBeHidden();
   await page.getByRole('tab', { name: 'Pending' }).click();
 
   await expect(getListItem(page, '1005')).toBeInViewport();
@@ -92,7 +91,7 @@ test('an order of 60 lines shows its last line and its timeline', async ({
   await getListItem(page, '1001').click();
 
   await expect(page.getByText(/^Product \d+$/)).toHaveCount(60);
-  await expect(page.getByTestId('order-timeline')).toBeVisible();
+  await expect(getVisibleByTestId(page, 'order-timeline')).toBeVisible();
 });
 
 test('the first frame of a short order already has the cards under its lines', async ({

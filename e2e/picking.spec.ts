@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/locators';
+import { getButton, getVisibleByTestId } from './support/locators';
 import { createGroceryOrder, missOrders, scanCode } from './support/picking';
 
 const ITEM_REQUESTS = '**/items/*';
@@ -32,11 +32,13 @@ test('a lone owner takes an order from acceptance to completion', async ({
   await page.getByRole('button', { name: 'Found fewer' }).click();
   await getButton(page, 'Found 4 of 6').click();
   await getButton(page, 'Mark packed').click();
-  await expect(page.getByTestId('order-total')).toBeVisible();
+  await expect(getVisibleByTestId(page, 'order-total')).toBeVisible();
   await getButton(page, 'Mark completed').click();
 
-  await expect(page.getByTestId('order-status')).toHaveText('Completed');
-  await expect(page.getByTestId('order-total')).toHaveText('$16.40');
+  await expect(getVisibleByTestId(page, 'order-status')).toHaveText(
+    'Completed',
+  );
+  await expect(getVisibleByTestId(page, 'order-total')).toHaveText('$16.40');
 });
 
 test('a picker and a retailer handle a short quantity, a substitute and a wrong scan', async ({
@@ -70,7 +72,9 @@ test('a picker and a retailer handle a short quantity, a substitute and a wrong 
     await expect(getLine(picker, '1 × Mango')).toContainText(
       'Substitute for Sourdough loaf',
     );
-    await expect(retailer.getByTestId('order-total')).toHaveText('$14.30');
+    await expect(getVisibleByTestId(retailer, 'order-total')).toHaveText(
+      '$14.30',
+    );
   });
 
   await test.step('the picker scans', async () => {
@@ -88,14 +92,16 @@ test('a picker and a retailer handle a short quantity, a substitute and a wrong 
     ]) {
       await scanCode(picker, code);
     }
-    await expect(picker.getByTestId('order-status')).toHaveText(
+    await expect(getVisibleByTestId(picker, 'order-status')).toHaveText(
       '3 of 3 picked',
     );
     await expect(picker.locator('body')).not.toContainText('$');
   });
 
   await getButton(picker, 'Mark packed').click();
-  await expect(retailer.getByTestId('order-status')).toHaveText('Packed');
+  await expect(getVisibleByTestId(retailer, 'order-status')).toHaveText(
+    'Packed',
+  );
 });
 
 test('a suggested substitute takes two taps, costs no more and can be undone', async ({
@@ -116,7 +122,7 @@ test('a suggested substitute takes two taps, costs no more and can be undone', a
   await getButton(page, 'Options for Ripe avocado').click();
   await getButton(page, 'Undo changes').click();
 
-  await expect(page.getByTestId('order-timeline')).toContainText(
+  await expect(getVisibleByTestId(page, 'order-timeline')).toContainText(
     'Ripe avocado back as ordered',
   );
 });
@@ -149,12 +155,14 @@ test('fast taps show at once and reach the server in order', async ({
   ]) {
     await getLine(page, name).click();
   }
-  await expect(page.getByTestId('order-status')).toHaveText('3 of 3 picked');
+  await expect(getVisibleByTestId(page, 'order-status')).toHaveText(
+    '3 of 3 picked',
+  );
   await getButton(page, 'Mark packed').click();
   expect(sentFlags).toEqual([true]);
   releaseRequest();
 
-  await expect(page.getByTestId('order-status')).toHaveText('Packed');
+  await expect(getVisibleByTestId(page, 'order-status')).toHaveText('Packed');
   expect(sentFlags).toEqual([true, false, true, true, true]);
 });
 

@@ -1,5 +1,6 @@
 import { signOut, submitSignIn } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { getOrderCard } from './support/locators';
 
 test('check 1: role mismatch, a picker who signs in as a retailer gets an error and no retailer screen', async ({
   page,
@@ -45,7 +46,7 @@ test('the session survives a restart after the access token has expired', async 
 
   await page.reload();
 
-  await expect(page.getByTestId('order-1001')).toBeVisible();
+  await expect(getOrderCard(page, '1001')).toBeVisible();
 });
 
 test('a sign-out survives a restart', async ({ store, openApp }) => {

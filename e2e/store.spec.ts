@@ -4,7 +4,7 @@ import type { Backend, FixtureStore } from './support/Backend';
 import { pickDateTime } from './support/dateTimePicker';
 import { SMALL_PHONE } from './support/displays';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/locators';
+import { getButton, getVisibleText } from './support/locators';
 import { enterHours, OVERLAPPING_RANGES } from './support/storeSettings';
 
 const getChip = (page: Page) =>
@@ -251,6 +251,9 @@ test('a paused store’s empty list says that orders are paused', async ({
   await pressButton(page, '30 min');
 
   await expect(
-    page.getByText('Orders are paused. New ones can arrive once you resume.'),
+    getVisibleText(
+      page,
+      'Orders are paused. New ones can arrive once you resume.',
+    ),
   ).toBeVisible();
 });

@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
 import { NARROW_TABLET, TABLET } from './support/displays';
 import { expect, test } from './support/fixtures';
-import { getButton, getOrderCard } from './support/locators';
+import {
+  getButton,
+  getOrderCard,
+  getVisibleByTestId,
+} from './support/locators';
 import { createGroceryOrder, scanCode } from './support/picking';
 
 const WIDEST_PHONE = { width: 679, height: 1024 };
@@ -87,9 +91,9 @@ test('a retailer takes an order from pending to completed without leaving the sp
   await getButton(page, 'Mark packed').click();
   await getButton(page, 'Mark completed').click();
 
-  await expect(getDetailPane(page).getByTestId('order-status')).toContainText(
-    'Completed',
-  );
+  await expect(
+    getVisibleByTestId(getDetailPane(page), 'order-status'),
+  ).toContainText('Completed');
   await expect(
     page.getByRole('heading', { name: 'Orders', exact: true }),
   ).toBeVisible();
@@ -130,9 +134,9 @@ test('a picker packs an order beside the queue', async ({
   }
   await getButton(page, 'Mark packed').click();
 
-  await expect(getDetailPane(page).getByTestId('order-status')).toContainText(
-    'Packed',
-  );
+  await expect(
+    getVisibleByTestId(getDetailPane(page), 'order-status'),
+  ).toContainText('Packed');
   await expect(page.getByText('No orders here yet')).toBeVisible();
 });
 

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { getOrderCard } from './support/locators';
 
 test.use({ viewport: { width: 1440, height: 900 } });
 
@@ -14,9 +15,7 @@ test('an order placed in the simulator appears in the phone frame', async ({
 
   await page.getByRole('button', { name: 'Place delivery' }).click();
 
-  await expect(
-    page.frameLocator('iframe').getByTestId('order-1001'),
-  ).toBeVisible();
+  await expect(getOrderCard(page.frameLocator('iframe'), '1001')).toBeVisible();
 });
 
 for (const [status, buttonName, expectedMessage] of [

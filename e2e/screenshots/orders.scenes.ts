@@ -1,5 +1,6 @@
 import type { OrderStatus } from '../../src/shared/api/schema.generated';
 import { expect } from '../support/fixtures';
+import { getOrderCard } from '../support/locators';
 import {
   defineScene,
   defineScreenScenes,
@@ -28,7 +29,7 @@ async function openOrders(
   const page = await openApp(store.retailer, 'retailer', path);
   const content =
     statuses.length > 0
-      ? page.getByTestId('order-1001')
+      ? getOrderCard(page, '1001')
       : page.getByText('No orders here yet');
   await expect(content.filter({ visible: true })).toBeVisible();
   return page;

@@ -6,7 +6,11 @@ import type {
   OrderStatus,
 } from '../../src/shared/api/schema.generated';
 import { expect } from '../support/fixtures';
-import { getButton } from '../support/locators';
+import {
+  getButton,
+  getOrderCard,
+  getVisibleByTestId,
+} from '../support/locators';
 import { createGroceryOrder, missOrders, scanCode } from '../support/picking';
 import {
   defineScene,
@@ -46,7 +50,7 @@ async function openOrder(
     await backend.advanceClock(26 * 60);
   }
   const page = await openApp(store[role], role, `/orders/${order.id}`);
-  await expect(page.getByTestId('order-status')).toBeVisible();
+  await expect(getVisibleByTestId(page, 'order-status')).toBeVisible();
   return page;
 }
 
@@ -152,7 +156,7 @@ defineScene('order-timeline', async context => {
     avocados: 'substituted',
   });
   await getButton(page, 'Add 5 minutes').click();
-  await page.getByTestId('order-timeline').scrollIntoViewIfNeeded();
+  await getVisibleByTestId(page, 'order-timeline').scrollIntoViewIfNeeded();
   return page;
 });
 
@@ -196,7 +200,7 @@ defineScreenScenes('queue', async ({ backend, store, openApp }) => {
     fulfilment: 'pickup',
   });
   const page = await openApp(store.picker, 'picker', '/queue');
-  await expect(page.getByTestId('order-1002')).toBeVisible();
+  await expect(getOrderCard(page, '1002')).toBeVisible();
   return page;
 });
 defineScene('queue-empty', async ({ store, openApp }) => {

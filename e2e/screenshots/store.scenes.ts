@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Store, StoreUpdate } from '../../src/shared/api/schema.generated';
 import { addDays } from '../../src/shared/utils/dateRange';
 import { expect } from '../support/fixtures';
+import { getOrderCard } from '../support/locators';
 import { failRequests } from '../support/network';
 import { enterHours, OVERLAPPING_RANGES } from '../support/storeSettings';
 import {
@@ -117,7 +118,7 @@ defineScreenScenes('dashboard', async ({ backend, store, openApp }) => {
   });
   await backend.placeOrder(store);
   const page = await openApp(store.retailer, 'retailer');
-  await page.getByTestId('order-1004').waitFor();
+  await getOrderCard(page, '1004').waitFor();
   return page;
 });
 defineScene('dashboard-busy', async context => {

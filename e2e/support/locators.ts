@@ -1,16 +1,26 @@
-import type { Locator, Page } from '@playwright/test';
+import type { FrameLocator, Locator, Page } from '@playwright/test';
 
 export function getButton(scope: Page | Locator, name: string): Locator {
   return scope.getByRole('button', { name, exact: true });
 }
 
-/** Ignores the same text on the screens behind the current one, which stay mounted. */
+/** Ignores the same text on covered and preloaded screens, which are mounted too. */
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({ visible: true }).first();
 }
 
-export function getOrderCard(page: Page, orderNumber: string): Locator {
-  return page.getByTestId(`order-${orderNumber}`).filter({ visible: true });
+export function getVisibleByTestId(
+  scope: Page | Locator | FrameLocator,
+  testId: string,
+): Locator {
+  return scope.getByTestId(testId).filter({ visible: true });
+}
+
+export function getOrderCard(
+  scope: Page | FrameLocator,
+  orderNumber: string,
+): Locator {
+  return getVisibleByTestId(scope, `order-${orderNumber}`);
 }
 
 export function getOfflineBanner(page: Page): Locator {
