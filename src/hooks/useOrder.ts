@@ -1,3 +1,4 @@
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toApiError } from '../shared/api/ApiError';
@@ -14,17 +15,20 @@ import {
 } from '../shared/redux/pendingPicksSlice';
 import { useRunAction } from './useRunAction';
 
-/** Returns the order at once from any cached list, while its own request is running. */
-export function useOrder(orderId: string) {
+/** Returns the order at once from any cached list, while its own request is running. With `isCacheOnly` it sends none. */
+export function useOrder(orderId: string, { isCacheOnly = false } = {}) {
   const { error, isFetching, refetch } = useGetOrderQuery(orderId, {
+    skip: isCacheOnly,
     // Only Retry shows a running request, so the start and end of any other must not re-render the order.
     selectFromResult: result => ({
       error: result.error,
       isFetching: result.isFetching && result.error !== undefined,
     }),
   });
-  const newestOrder = useAppSelector(state =>
-    selectNewestOrder(state, orderId),
+  const newestOrder = useAppSelector(
+    state => selectNewestOrder(state, orderId),
+    // The response usually equals the listed copy, and then must not re-render the order.
+    (previous, next) => copyWithStructuralSharing(previous, next) === previous,
   );
   const pendingPicks = useAppSelector(selectPendingPicks);
   const order = useMemo(

@@ -4,7 +4,7 @@ import {
   type NavigationProp,
   type RouteProp,
 } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { useLayout } from '../design-system';
 import type { OrderSelectionParams } from '../shared/routes';
 import { useBackPress } from './useBackPress';
@@ -14,6 +14,8 @@ type ListRoutes = Record<string, OrderSelectionParams | undefined>;
 
 export interface OrderSelection {
   selectedOrderId: string | undefined;
+  /** Follows `selectedOrderId` after the frame that shows its detail, so that the list's render does not delay it. */
+  highlightedOrderId: string | undefined;
   /** Selects the order on a tablet, and pushes its screen on a phone. */
   openOrder: (orderId: string) => void;
   clearSelection: () => void;
@@ -39,6 +41,7 @@ export function useOrderSelection(): OrderSelection {
 
   return {
     selectedOrderId,
+    highlightedOrderId: useDeferredValue(selectedOrderId),
     openOrder: isTablet ? selectOrder : pushOrder,
     clearSelection,
   };

@@ -19,11 +19,8 @@ export function RetailerNavigator() {
       screenLayout={renderScreenLayout}
     >
       <Stack.Screen name="Tabs" component={RetailerTabs} />
-      <Stack.Screen
-        name="Order"
-        component={OrderDetailScreen}
-        getId={({ params }) => params.orderId}
-      />
+      {/* Without getId, one preloaded screen serves whichever order is opened next. */}
+      <Stack.Screen name="Order" component={OrderDetailScreen} />
       <Stack.Screen
         name="OrderPicking"
         component={PickerOrderScreen}

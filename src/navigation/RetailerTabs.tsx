@@ -16,7 +16,9 @@ import { StoreScreen } from '../view/screens/store/StoreScreen';
 import { TeamScreen } from '../view/screens/team/TeamScreen';
 import { WalletScreen } from '../view/screens/wallet/WalletScreen';
 import { FloatingTabBar } from './FloatingTabBar';
+import { OrderScreenPreloader } from './OrderScreenPreloader';
 import { renderScreenLayout } from './renderScreenLayout';
+import { usePreloadedTabs } from './usePreloadedTabs';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -26,11 +28,16 @@ const renderTabBar = (props: BottomTabBarProps) => (
 
 export function RetailerTabs() {
   const interceptorRef = useRef<LeaveInterceptor>(null);
+  const preloadedTabs = usePreloadedTabs();
   return (
     <TabLeaveContext value={interceptorRef}>
       <StoreClockRefresher />
+      <OrderScreenPreloader />
       <Tab.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          lazy: !preloadedTabs.includes(route.name),
+        })}
         screenLayout={renderScreenLayout}
         tabBar={renderTabBar}
         screenListeners={({ navigation, route }) => ({

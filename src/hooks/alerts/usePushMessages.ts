@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { useToast } from '../../design-system';
 import type { PushKind, PushMessage } from '../../shared/api/schema.generated';
 import { describePushMessage } from '../../shared/i18n/describePushMessage';
+import { useOpenOrder } from '../useOpenOrder';
 import { useServices } from '../useServices';
 
 const MAX_NOTICE_COUNT = 20;
@@ -26,6 +27,7 @@ export function usePushMessages() {
   const { t } = useTranslation();
   const { alertPlayer, push } = useServices();
   const navigation = useNavigation();
+  const openOrder = useOpenOrder();
   const showToast = useToast();
   const [notices, setNotices] = useState<PushMessage[]>([]);
 
@@ -41,12 +43,12 @@ export function usePushMessages() {
     (message: PushMessage) => {
       dismissMessage(message);
       if (message.orderId) {
-        navigation.navigate('Order', { orderId: message.orderId });
+        openOrder(message.orderId);
       } else {
         navigation.navigate('Tabs', { screen: 'Dashboard' }, { pop: true });
       }
     },
-    [dismissMessage, navigation],
+    [dismissMessage, navigation, openOrder],
   );
 
   useEffect(() => push.onOpen(openMessage), [push, openMessage]);

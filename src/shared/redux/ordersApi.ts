@@ -222,6 +222,14 @@ export function selectNewestOrder(
   return newest;
 }
 
+/** Returns the first pending order, or else the first active one. */
+export function selectFirstOpenOrderId(state: RootState): string | undefined {
+  const getFirstOrder = (tab: OrderTab) =>
+    ordersApi.endpoints.listOrders.select({ tab })(state).data?.pages[0]
+      ?.items[0];
+  return (getFirstOrder('pending') ?? getFirstOrder('active'))?.id;
+}
+
 function cacheOrder(order: Order): AppThunk {
   return (dispatch, getState) => {
     if (selectNewerOrder(getState(), order) === order) {

@@ -18,6 +18,7 @@ import {
   loadPreferences,
   preferencesSlice,
 } from './preferencesSlice';
+import { preloadedOrdersSlice } from './preloadedOrdersSlice';
 import { accountChanged, sessionSlice } from './sessionSlice';
 
 const rootReducer = combineSlices(
@@ -26,6 +27,7 @@ const rootReducer = combineSlices(
   connectionSlice,
   pendingPicksSlice,
   preferencesSlice,
+  preloadedOrdersSlice,
   sessionSlice,
 );
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
@@ -33,18 +34,17 @@ interface AssignmentSheetProps {
     'id' | 'number' | 'status' | 'pickerId' | 'driverId' | 'assignedToCaller'
   >;
   role: MemberRole;
-  onOpenTeam: () => void;
   onClose: () => void;
 }
 
 export function AssignmentSheet({
   order,
   role,
-  onOpenTeam,
   onClose,
 }: AssignmentSheetProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const runAction = useRunAction();
   const teamQuery = useListTeamMembersQuery();
@@ -112,7 +112,13 @@ export function AssignmentSheet({
               action={
                 <Button
                   label={t('orders.assignment.openTeam')}
-                  onPress={onOpenTeam}
+                  onPress={() =>
+                    navigation.navigate(
+                      'Tabs',
+                      { screen: 'Team' },
+                      { pop: true },
+                    )
+                  }
                 />
               }
             />

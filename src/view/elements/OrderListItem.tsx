@@ -17,6 +17,7 @@ import {
 } from '../../design-system';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormatters } from '../../hooks/useFormatters';
+import { usePreloadOrder } from '../../hooks/usePreloadOrder';
 import { useServerTime } from '../../hooks/useServerTime';
 import type { Order } from '../../shared/api/schema.generated';
 import { useAppSelector } from '../../shared/redux/hooks';
@@ -57,6 +58,7 @@ export const OrderListItem = memo(function OrderListItemView({
   const { colors } = useTheme();
   const { formatMoney } = useFormatters();
   const order = useAppSelector(state => selectNewerOrder(state, listedOrder));
+  const preloadOrder = usePreloadOrder(order.id);
   const isPending = order.status === 'pending';
   const total =
     order.totalMinor === undefined ? undefined : formatMoney(order.totalMinor);
@@ -78,6 +80,7 @@ export const OrderListItem = memo(function OrderListItemView({
       {isPending && <UrgencyStripe order={order} />}
       <Touchable
         accessibilityState={{ selected: isSelected }}
+        onTouchStart={preloadOrder}
         onPress={() => onOpen(order.id)}
         style={styles.summary}
       >

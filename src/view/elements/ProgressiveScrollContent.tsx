@@ -13,14 +13,9 @@ import { ScrollContent, type ScrollContentProps } from './ScrollContent';
 
 const IsFirstPassContext = createContext(false);
 
-/** Reports whether the enclosing ProgressiveScrollContent is still without its deferred content. */
-export function useIsFirstPass(): boolean {
-  return useContext(IsFirstPassContext);
-}
-
 /** Marks the trailing children of a ProgressiveScrollContent, which are likely to be outside its viewport. */
 export function DeferredContent({ children }: PropsWithChildren) {
-  return useIsFirstPass() ? null : children;
+  return useContext(IsFirstPassContext) ? null : children;
 }
 
 /**

@@ -12,8 +12,7 @@ import {
 interface SplitViewProps {
   list: ReactNode;
   detail: ReactNode;
-  /** Fills the detail pane while there is no `detail`. */
-  placeholder: ReactNode;
+  hasSelection: boolean;
 }
 
 const LIST_WIDTH = { min: 330, max: 440, fraction: 0.4 };
@@ -28,10 +27,10 @@ function splitWidth(width: number): Record<Pane['kind'], Pane> {
 }
 
 /**
- * Shows two Screens side by side on a tablet. A narrower window shows `detail` in place of `list`.
+ * Shows two Screens side by side on a tablet. A narrower window shows `detail` in place of `list` if `hasSelection` is true.
  * `detail` stays mounted when the width changes, so a rotation keeps scan counts, typed text and open sheets.
  */
-export function SplitView({ list, detail, placeholder }: SplitViewProps) {
+export function SplitView({ list, detail, hasSelection }: SplitViewProps) {
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
   const paddingLeft = insets.left + PANE_GUTTER;
@@ -45,16 +44,14 @@ export function SplitView({ list, detail, placeholder }: SplitViewProps) {
   return (
     <View style={[styles.row, panes && { paddingLeft, paddingRight }]}>
       {panes && <PageBackground />}
-      {(!!panes || !detail) && (
+      {(!!panes || !hasSelection) && (
         <View style={panes ? { width: panes.list.width } : styles.fill}>
           <PaneContext value={panes?.list}>{list}</PaneContext>
         </View>
       )}
-      {(!!panes || !!detail) && (
+      {(!!panes || hasSelection) && (
         <View testID="detail-pane" style={styles.fill}>
-          <PaneContext value={panes?.detail}>
-            {detail || placeholder}
-          </PaneContext>
+          <PaneContext value={panes?.detail}>{detail}</PaneContext>
         </View>
       )}
     </View>

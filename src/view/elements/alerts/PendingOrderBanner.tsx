@@ -15,6 +15,7 @@ import {
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useOpenOrder } from '../../../hooks/useOpenOrder';
 import { useOrderTransition } from '../../../hooks/useOrder';
+import { usePreloadOrder } from '../../../hooks/usePreloadOrder';
 import type { Order } from '../../../shared/api/schema.generated';
 import { AcceptCountdown } from '../AcceptCountdown';
 import { ActionButton } from '../ActionButton';
@@ -34,6 +35,7 @@ export function PendingOrderBanner({
 }: PendingOrderBannerProps) {
   const { t } = useTranslation();
   const openOrder = useOpenOrder();
+  const preloadOrder = usePreloadOrder(order.id);
   const { transitionTo, isLoading } = useOrderTransition(order);
   const { hasLargeText } = useLayout();
   const Stack = hasLargeText ? Column : Row;
@@ -43,6 +45,7 @@ export function PendingOrderBanner({
         <Stack gap="sm">
           <Column fill={!hasLargeText}>
             <Touchable
+              onTouchStart={preloadOrder}
               onPress={() => openOrder(order.id)}
               style={styles.summary}
             >

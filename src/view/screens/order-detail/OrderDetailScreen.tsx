@@ -1,109 +1,39 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useOrder } from '../../../hooks/useOrder';
-import type { MemberRole } from '../../../shared/api/schema.generated';
-import type { ScreenProps } from '../../../shared/routes';
-import { ActionButton } from '../../elements/ActionButton';
-import { AssignmentSheet } from '../../elements/AssignmentSheet';
-import { CancelOrderSheet } from '../../elements/CancelOrderSheet';
-import { OrderQueryContent } from '../../elements/OrderQueryContent';
-import type { OrderViewProps } from '../../elements/OrderSplitView';
 import {
-  DeferredContent,
-  ProgressiveScrollContent,
-} from '../../elements/ProgressiveScrollContent';
-import { Screen } from '../../elements/Screen';
-import { AssigneesCard } from './AssigneesCard';
-import { DeliveryCard } from './DeliveryCard';
-import { ExtensionCard } from './ExtensionCard';
-import { getMainAction, MainAction } from './MainAction';
-import { OrderItemsCard } from './OrderItemsCard';
-import { OrderSummary } from './OrderSummary';
-import { TimelineCard } from './TimelineCard';
-import { UndecidedItems } from './UndecidedItems';
+  NavigationContainerRefContext,
+  useIsFocused,
+} from '@react-navigation/native';
+import { useCallback, useContext, useDeferredValue, useState } from 'react';
+import { useAppSelector } from '../../../shared/redux/hooks';
+import { selectScreenOrderId } from '../../../shared/redux/preloadedOrdersSlice';
+import type { ScreenProps } from '../../../shared/routes';
+import { OrderDetail } from './OrderDetail';
 
-export function OrderDetailScreen({ navigation, route }: ScreenProps<'Order'>) {
-  return (
-    <OrderDetail orderId={route.params.orderId} onBack={navigation.goBack} />
+/** A retailer's Order route. Until it is first focused it is hidden, and renders the preloaded order. */
+export function OrderDetailScreen({ route }: ScreenProps<'Order'>) {
+  const isFocused = useIsFocused();
+  const [openedOrderId, setOpenedOrderId] = useState(
+    isFocused ? route.params.orderId : undefined,
   );
-}
-
-export function OrderDetail({ orderId, onBack }: OrderViewProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const query = useOrder(orderId);
-  const [openSheet, setOpenSheet] = useState<MemberRole | 'cancel' | null>(
-    null,
+  if (isFocused && !openedOrderId) {
+    setOpenedOrderId(route.params.orderId);
+  }
+  const preloadedOrderId = useAppSelector(state =>
+    openedOrderId ? undefined : selectScreenOrderId(state),
   );
-  const closeSheet = () => setOpenSheet(null);
-  const { data } = query;
-  const mainAction = data && getMainAction(data);
+  const orderId = preloadedOrderId ?? route.params.orderId;
+  const isPreloaded = useDeferredValue(!openedOrderId);
+  // The screen's own `navigation` is replaced when it opens, which would re-render the order.
+  const container = useContext(NavigationContainerRefContext);
+  const goBack = useCallback(() => container?.goBack(), [container]);
 
+  // A link can change the order of an open screen. The key then discards the previous order's sheets and running requests.
+  const isOrderReplaced = !!openedOrderId && openedOrderId !== orderId;
   return (
-    <Screen
-      title={
-        data
-          ? t('orders.heading', { number: data.number })
-          : t('orders.detail.title')
-      }
-      subtitle={
-        data &&
-        `${data.customerFirstName} · ${t(`orders.fulfilment.${data.fulfilment}`)}`
-      }
-      onBack={onBack}
-      footer={
-        mainAction && (
-          <MainAction
-            order={data}
-            action={mainAction}
-            onAssign={setOpenSheet}
-          />
-        )
-      }
-    >
-      <ProgressiveScrollContent onRefresh={query.refetch}>
-        <OrderQueryContent query={query} onBack={onBack}>
-          {order => (
-            <>
-              <OrderSummary order={order} />
-              <UndecidedItems order={order} />
-              <OrderItemsCard order={order} />
-              <AssigneesCard order={order} onAssign={setOpenSheet} />
-              <DeferredContent>
-                <DeliveryCard order={order} />
-                <ExtensionCard order={order} />
-                <TimelineCard order={order} />
-                {order.allowedActions.includes('cancel') && (
-                  <ActionButton
-                    variant="secondary"
-                    label={t('orders.actions.cancel')}
-                    onPress={() => setOpenSheet('cancel')}
-                  />
-                )}
-              </DeferredContent>
-              {openSheet === 'cancel' &&
-                order.allowedActions.includes('cancel') && (
-                  <CancelOrderSheet order={order} onClose={closeSheet} />
-                )}
-              {openSheet && openSheet !== 'cancel' && (
-                <AssignmentSheet
-                  order={order}
-                  role={openSheet}
-                  onClose={closeSheet}
-                  onOpenTeam={() =>
-                    navigation.navigate(
-                      'Tabs',
-                      { screen: 'Team' },
-                      { pop: true },
-                    )
-                  }
-                />
-              )}
-            </>
-          )}
-        </OrderQueryContent>
-      </ProgressiveScrollContent>
-    </Screen>
+    <OrderDetail
+      key={isOrderReplaced ? orderId : undefined}
+      orderId={orderId}
+      onBack={goBack}
+      isPreloaded={isPreloaded}
+    />
   );
 }

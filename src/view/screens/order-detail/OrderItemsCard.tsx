@@ -1,5 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
@@ -17,7 +17,6 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import type { Order, OrderItem } from '../../../shared/api/schema.generated';
 import { getFoundQty } from '../../../shared/picking/orderItems';
 import { ItemOptionsSheet } from '../../elements/item-options/ItemOptionsSheet';
-import { useIsFirstPass } from '../../elements/ProgressiveScrollContent';
 
 // Lower bounds, from which follows the most rows that a window can show.
 const MIN_ROW_HEIGHT = 58;
@@ -33,15 +32,18 @@ export function OrderItemsCard({ order }: { order: Order }) {
     (useWindowDimensions().height - MIN_HEADER_AND_SUMMARY_HEIGHT) /
       MIN_ROW_HEIGHT,
   );
-  const items = useIsFirstPass()
+  // The rows below the window mount after an order's first frame.
+  const isFirstPass = useDeferredValue(order.id, '') !== order.id;
+  const items = isFirstPass
     ? order.items.slice(0, maxVisibleRowCount)
     : order.items;
   return (
     <>
       <ListCard>
-        {items.map(item => (
+        {/* With index keys, a preloaded screen reuses its rows for another order. */}
+        {items.map((item, index) => (
           <OrderItemRow
-            key={item.id}
+            key={index}
             item={item}
             isPreparing={order.status === 'preparing'}
             onOpenOptions={isEditable ? setSelectedItemId : undefined}

@@ -7,7 +7,7 @@ import { OrderList } from '../../elements/OrderList';
 import { OrderSplitView } from '../../elements/OrderSplitView';
 import { Screen } from '../../elements/Screen';
 import { SearchField } from '../../elements/SearchField';
-import { OrderDetail } from '../order-detail/OrderDetailScreen';
+import { OrderDetail } from '../order-detail/OrderDetail';
 
 const SEARCH_DELAY_MS = 250;
 
@@ -24,6 +24,7 @@ export function OrderHistoryScreen({
       listQuery={{ tab: 'history', search }}
       selection={selection}
       orderView={OrderDetail}
+      preloadsOrder
     >
       <Screen
         title={t('orders.history.title')}
@@ -41,7 +42,7 @@ export function OrderHistoryScreen({
         <OrderList
           tab="history"
           search={search}
-          selectedOrderId={selection.selectedOrderId}
+          selectedOrderId={selection.highlightedOrderId}
           onOpen={selection.openOrder}
           onClearSearch={clearSearch}
         />

@@ -5,7 +5,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useOrder } from '../../../hooks/useOrder';
 import type { ScreenProps } from '../../../shared/routes';
 import { OrderQueryContent } from '../../elements/OrderQueryContent';
-import type { OrderViewProps } from '../../elements/OrderSplitView';
+import type { OrderViewProps } from '../../elements/OrderDetailPane';
 import { isInProgress } from '../../elements/orderText';
 import { Screen } from '../../elements/Screen';
 import { ScrollContent } from '../../elements/ScrollContent';

@@ -43,7 +43,7 @@ export function PickerQueueScreen() {
       >
         <OrderList
           tab={tab}
-          selectedOrderId={selection.selectedOrderId}
+          selectedOrderId={selection.highlightedOrderId}
           onOpen={selection.openOrder}
         />
       </Screen>
