@@ -9,7 +9,7 @@ interface IconTileProps {
   tone?: Tone;
   size?: number;
   isRound?: boolean;
-  /** Drawn over the icon. */
+  /** Drawn over the icon, and clipped to the tile. */
   overlay?: ReactNode;
 }
 
@@ -28,7 +28,12 @@ export const IconTile = memo(function IconTileView({
   };
   return (
     <View
-      style={[styles.tile, shape, { backgroundColor: palette.background }]}
+      style={[
+        styles.tile,
+        shape,
+        !!overlay && styles.clipped,
+        { backgroundColor: palette.background },
+      ]}
       aria-hidden
     >
       <Glyph size={Math.round(size * 0.48)} color={palette.foreground} />
@@ -39,4 +44,5 @@ export const IconTile = memo(function IconTileView({
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },
+  clipped: { overflow: 'hidden' },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useTheme } from '../theme';
 import { RADIUS, SPACING } from '../tokens';
 import { GradientFill } from './GradientFill';
+import { Text, type TextProps } from './Text';
 
 /** The screen's one navy card. Its text uses the colours onSummary, onSummaryMuted and accent. */
 export function SummaryCard({ style, children, ...props }: ViewProps) {
@@ -18,6 +19,17 @@ export function SummaryCard({ style, children, ...props }: ViewProps) {
       <GradientFill stops={colors.summaryGradient} />
       {children}
     </View>
+  );
+}
+
+export function SummaryHeadline(props: TextProps) {
+  return (
+    <Text
+      variant="headline"
+      color="onSummary"
+      maxFontSizeMultiplier={1.4}
+      {...props}
+    />
   );
 }
 

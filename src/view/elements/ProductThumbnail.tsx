@@ -1,5 +1,5 @@
 import { Image, StyleSheet } from 'react-native';
-import { IconTile, RADIUS, SIZE } from '../../design-system';
+import { IconTile } from '../../design-system';
 import { useServices } from '../../hooks/useServices';
 import { getCategoryStyle } from './categoryStyles';
 
@@ -11,7 +11,7 @@ interface ProductThumbnailProps {
 /** The product's photo, over its category's icon, which shows until the photo loads or when there is none. */
 export function ProductThumbnail({
   product: { category, photoId },
-  size = SIZE.touchTarget,
+  size,
 }: ProductThumbnailProps) {
   const { apiUrl } = useServices().network;
   const { icon, tone } = getCategoryStyle(category);
@@ -19,10 +19,7 @@ export function ProductThumbnail({
     <Image
       key={photoId}
       source={{ uri: `${apiUrl}/photos/${photoId}?size=thumbnail` }}
-      style={[
-        StyleSheet.absoluteFill,
-        { borderRadius: Math.min(RADIUS.tile, size / 3) },
-      ]}
+      style={StyleSheet.absoluteFill}
     />
   );
   return <IconTile icon={icon} tone={tone} size={size} overlay={photo} />;

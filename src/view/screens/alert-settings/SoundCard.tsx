@@ -4,6 +4,7 @@ import {
   Button,
   Column,
   SummaryCard,
+  SummaryHeadline,
   Text,
   ThemeProvider,
   useToast,
@@ -32,13 +33,7 @@ export function SoundCard() {
           <Text variant="overline" color="accent">
             {t('alerts.sound.heading')}
           </Text>
-          <Text
-            variant="headline"
-            color="onSummary"
-            maxFontSizeMultiplier={1.4}
-          >
-            {t(`alerts.sound.${role}`)}
-          </Text>
+          <SummaryHeadline>{t(`alerts.sound.${role}`)}</SummaryHeadline>
           <Text color="onSummaryMuted">{t('alerts.sound.hint')}</Text>
         </Column>
         <ThemeProvider isDark>

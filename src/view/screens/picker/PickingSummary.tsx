@@ -7,6 +7,7 @@ import {
   ProgressBar,
   Row,
   SummaryCard,
+  SummaryHeadline,
   Text,
 } from '../../../design-system';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -78,16 +79,7 @@ function OrderOutcome({ order }: { order: Order }) {
 }
 
 function StatusText({ children }: { children: string }) {
-  return (
-    <Text
-      testID="order-status"
-      variant="headline"
-      color="onSummary"
-      maxFontSizeMultiplier={1.4}
-    >
-      {children}
-    </Text>
-  );
+  return <SummaryHeadline testID="order-status">{children}</SummaryHeadline>;
 }
 
 function TimeLeft({ readyBy }: { readyBy: string }) {

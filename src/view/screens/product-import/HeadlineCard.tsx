@@ -2,6 +2,7 @@ import {
   Column,
   Icon,
   SummaryCard,
+  SummaryHeadline,
   Text,
   type IconComponent,
 } from '../../../design-system';
@@ -17,14 +18,7 @@ export function HeadlineCard({ icon, title, message }: HeadlineCardProps) {
     <SummaryCard>
       <Column gap="sm">
         <Icon icon={icon} size={28} color="accent" />
-        <Text
-          role="heading"
-          variant="headline"
-          color="onSummary"
-          maxFontSizeMultiplier={1.4}
-        >
-          {title}
-        </Text>
+        <SummaryHeadline role="heading">{title}</SummaryHeadline>
         <Text color="onSummaryMuted">{message}</Text>
       </Column>
     </SummaryCard>

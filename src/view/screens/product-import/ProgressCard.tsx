@@ -6,6 +6,7 @@ import {
   Row,
   Skeleton,
   SummaryCard,
+  SummaryHeadline,
   Text,
   useAnnouncement,
   useTheme,
@@ -29,14 +30,7 @@ export function ProgressCard({ title, message, fraction }: ProgressCardProps) {
         <Column gap="md">
           <Row gap="sm">
             <Column fill>
-              <Text
-                role="heading"
-                variant="headline"
-                color="onSummary"
-                maxFontSizeMultiplier={1.4}
-              >
-                {title}
-              </Text>
+              <SummaryHeadline role="heading">{title}</SummaryHeadline>
             </Column>
             {fraction < 1 ? (
               <Text variant="rowTitle" color="accent">
