@@ -56,7 +56,7 @@ test('the language chosen in Help applies at once to the screens behind it', asy
 
   await expect(page.getByText('Ingresos de hoy')).toBeVisible();
   await expect(getVisibleText(page, '0,00 US$')).toBeVisible();
-  await expect(page.getByText('Abierta todo el día')).toBeVisible();
+  await expect(getVisibleText(page, 'Abierta todo el día')).toBeVisible();
 });
 
 test('the chosen language survives a restart', async ({ store, openApp }) => {

@@ -99,8 +99,13 @@ test('the first frame of a short order already has the cards under its lines', a
   store,
   openApp,
 }) => {
-  await placeOrders(backend, store, 1);
-  const page = await openApp(store.retailer, 'retailer', '/orders');
+  // Without an open order nothing is preloaded, so the press mounts the screen.
+  await backend.advanceOrder(
+    store,
+    await backend.placeOrder(store),
+    'completed',
+  );
+  const page = await openApp(store.retailer, 'retailer', '/history');
   // The observer runs at the end of the task that mounts the order, before its frame is painted.
   const observation = await page.evaluateHandle(() => ({
     hasTimeline: new Promise<boolean>(resolve =>

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { addDays } from '../src/shared/utils/dateRange';
 import { chooseReportDate } from './support/chooseReportDate';
 import { test as base, expect } from './support/fixtures';
+import { getVisibleText } from './support/locators';
 import { WalletBackend } from './support/WalletBackend';
 
 const test = base.extend<{ wallet: WalletBackend }>({
@@ -224,7 +225,7 @@ test('scrolling loads the next page of transactions', async ({
     'retailer',
     '/wallet/transactions',
   );
-  await page.getByText('Payout to you').first().hover();
+  await getVisibleText(page, 'Payout to you').hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
