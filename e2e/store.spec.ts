@@ -4,11 +4,14 @@ import type { Backend, FixtureStore } from './support/Backend';
 import { pickDateTime } from './support/dateTimePicker';
 import { SMALL_PHONE } from './support/displays';
 import { expect, test } from './support/fixtures';
-import { getButton, getVisibleText } from './support/locators';
+import {
+  getButton,
+  getVisibleByTestId,
+  getVisibleText,
+} from './support/locators';
 import { enterHours, OVERLAPPING_RANGES } from './support/storeSettings';
 
-const getChip = (page: Page) =>
-  page.getByTestId('store-status').filter({ visible: true });
+const getChip = (page: Page) => getVisibleByTestId(page, 'store-status');
 
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name }).click();

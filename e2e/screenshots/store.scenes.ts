@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Store, StoreUpdate } from '../../src/shared/api/schema.generated';
 import { addDays } from '../../src/shared/utils/dateRange';
 import { expect } from '../support/fixtures';
-import { getOrderCard } from '../support/locators';
+import { getOrderCard, getVisibleByTestId } from '../support/locators';
 import { failRequests } from '../support/network';
 import { enterHours, OVERLAPPING_RANGES } from '../support/storeSettings';
 import {
@@ -37,7 +37,7 @@ async function openWithSettings(
     ...update,
   });
   const page = await openApp(store.retailer, 'retailer', path);
-  await expect(page.getByTestId('store-status')).toBeVisible();
+  await expect(getVisibleByTestId(page, 'store-status')).toBeVisible();
   return page;
 }
 

@@ -1,6 +1,7 @@
 import { addDays } from '../../src/shared/utils/dateRange';
 import { chooseReportDate } from '../support/chooseReportDate';
 import { expect } from '../support/fixtures';
+import { getVisibleText } from '../support/locators';
 import { WalletBackend } from '../support/WalletBackend';
 import {
   defineScene,
@@ -121,7 +122,7 @@ defineScreenScenes('transactions', async context => {
 
 defineScene('transactions-empty', async ({ store, openApp }) => {
   const page = await openApp(store.retailer, 'retailer', TRANSACTIONS_PATH);
-  await expect(page.getByText('No transactions yet')).toBeVisible();
+  await expect(getVisibleText(page, 'No transactions yet')).toBeVisible();
   return page;
 });
 

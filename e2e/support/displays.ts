@@ -16,6 +16,11 @@ export const NARROW_TABLET = { width: 680, height: 1024 };
 export const TEXT_DISPLAYS: Record<string, Display> = {
   spanish: { viewport: { width: 320, height: 1400 }, locale: 'es' },
   'large-text': { viewport: { width: 390, height: 1400 }, fontScale: 2 },
+  'spanish-large-text': {
+    viewport: { width: 390, height: 1400 },
+    locale: 'es',
+    fontScale: 2,
+  },
 };
 
 /** The pages of the server, such as the invite page, have no text settings. */
