@@ -2,16 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 import { FakeApiServer } from '../../dev/stand-ins/server/FakeApiServer';
 import { createOrder } from '../../dev/stand-ins/server/sampleData';
+import { advanceSeconds } from '../../dev/testing/advanceSeconds';
 import { renderApp } from '../../dev/testing/renderApp';
 
 let server: FakeApiServer;
-
-/** Advances in steps, because each preloaded tab sets the next one's timer in an effect. */
-async function advanceSeconds(seconds: number): Promise<void> {
-  for (let step = 0; step < seconds * 4; step++) {
-    await act(() => jest.advanceTimersByTimeAsync(250));
-  }
-}
 
 const getListItem = (number: string) =>
   screen.getByRole('button', { name: new RegExp(`^#${number} ·`) });
@@ -107,4 +101,20 @@ test('a change of the window’s width mounts the hidden Order screen again', as
   await advanceSeconds(1);
 
   expect(queryMountedText('Order #1001')).not.toBeNull();
+});
+
+test('a double press on Back returns to the tab that opened the order', async () => {
+  fireEvent.press(screen.getByRole('tab', { name: /^Orders/ }));
+  await advanceSeconds(1);
+  fireEvent.press(getListItem('1001'));
+  await advanceSeconds(1);
+  const backButton = screen.getByRole('button', { name: 'Back' });
+
+  act(() => {
+    fireEvent.press(backButton);
+    fireEvent.press(backButton);
+  });
+  await advanceSeconds(1);
+
+  expect(queryHeading('Orders')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import {
   NavigationContainerRefContext,
+  StackActions,
   useIsFocused,
 } from '@react-navigation/native';
 import { useCallback, useContext, useDeferredValue, useState } from 'react';
@@ -24,7 +25,11 @@ export function OrderDetailScreen({ route }: ScreenProps<'Order'>) {
   const isPreloaded = useDeferredValue(!openedOrderId);
   // The screen's own `navigation` is replaced when it opens, which would re-render the order.
   const container = useContext(NavigationContainerRefContext);
-  const goBack = useCallback(() => container?.goBack(), [container]);
+  // With `container.goBack`, a second press would reach the tabs and switch them to Home.
+  const goBack = useCallback(
+    () => container?.dispatch(StackActions.pop()),
+    [container],
+  );
 
   // A link can change the order of an open screen. The key then discards the previous order's sheets and running requests.
   const isOrderReplaced = !!openedOrderId && openedOrderId !== orderId;
