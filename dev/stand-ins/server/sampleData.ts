@@ -1,5 +1,5 @@
 import type {
-  Automation, Dashboard, Order, OrderItem, OrderTab, Product, Report, ReportPeriod, Store, StoreHours, SupportTicket, TeamMember, Wallet, WalletTransaction,
+  Automation, Dashboard, Order, OrderItem, OrderTab, Product, Report, ReportDay, ReportPeriod, Store, StoreHours, SupportTicket, TeamMember, Wallet, WalletTransaction,
 } from '../../../src/shared/api/schema.generated';
 
 export const NOW = '2027-01-11T10:00:00Z';
@@ -30,6 +30,8 @@ const EMPTY_PERIOD: ReportPeriod = {
   from: TODAY, to: TODAY, orderCount: 0, cancelledCount: 0, missedCount: 0, cancellationRate: 0,
   grossMinor: 0, feesMinor: 0, refundsMinor: 0, netMinor: 0, averageAcceptSeconds: null, averagePackSeconds: null,
 };
+
+const EMPTY_DAY: ReportDay = { date: TODAY, orderCount: 0, cancelledCount: 0, grossMinor: 0, feesMinor: 0, refundsMinor: 0, netMinor: 0 };
 
 /** What the server answers with. A test sets each figure and each order's tab itself; nothing is derived. */
 export interface FakeData {
@@ -62,7 +64,7 @@ export function createData(): FakeData {
     team: [createMember({ role: 'picker', name: 'Jonas' }), createMember({ role: 'driver', name: 'Diego' })],
     wallet: { balanceMinor: 0, currency: STORE.currency, today: TODAY, dayEndsAt: DAY_ENDS_AT },
     transactions: [],
-    report: { current: EMPTY_PERIOD, previous: EMPTY_PERIOD, days: [], cancellations: [] },
+    report: { current: EMPTY_PERIOD, previous: EMPTY_PERIOD, days: [EMPTY_DAY], cancellations: [] },
     tickets: [],
   };
 }
