@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { selectPaneOrderId } from '../../shared/redux/preloadedOrdersSlice';
+import { PreloadErrorBoundary } from './PreloadErrorBoundary';
 
 // Lets the list's highlight and the order's lower cards render first.
 const PRELOAD_DELAY_MS = 400;
@@ -76,11 +77,13 @@ function OrderSlot({
       style={isHidden ? styles.hidden : styles.shown}
     >
       {!!orderId && (
-        <OrderView
-          orderId={orderId}
-          onBack={onBack}
-          isPreloaded={isPreloaded}
-        />
+        <PreloadErrorBoundary isHidden={isHidden}>
+          <OrderView
+            orderId={orderId}
+            onBack={onBack}
+            isPreloaded={isPreloaded}
+          />
+        </PreloadErrorBoundary>
       )}
     </View>
   );

@@ -7,6 +7,7 @@ import { useCallback, useContext, useDeferredValue, useState } from 'react';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectScreenOrderId } from '../../../shared/redux/preloadedOrdersSlice';
 import type { ScreenProps } from '../../../shared/routes';
+import { PreloadErrorBoundary } from '../../elements/PreloadErrorBoundary';
 import { OrderDetail } from './OrderDetail';
 
 /** A retailer's Order route. Until it is first focused it is hidden, and renders the preloaded order. */
@@ -34,11 +35,13 @@ export function OrderDetailScreen({ route }: ScreenProps<'Order'>) {
   // A link can change the order of an open screen. The key then discards the previous order's sheets and running requests.
   const isOrderReplaced = !!openedOrderId && openedOrderId !== orderId;
   return (
-    <OrderDetail
-      key={isOrderReplaced ? orderId : undefined}
-      orderId={orderId}
-      onBack={goBack}
-      isPreloaded={isPreloaded}
-    />
+    <PreloadErrorBoundary isHidden={!openedOrderId}>
+      <OrderDetail
+        key={isOrderReplaced ? orderId : undefined}
+        orderId={orderId}
+        onBack={goBack}
+        isPreloaded={isPreloaded}
+      />
+    </PreloadErrorBoundary>
   );
 }
