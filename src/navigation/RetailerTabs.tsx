@@ -3,6 +3,9 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useRef } from 'react';
+import type { Tag } from '../shared/redux/baseApi';
+import { useAppDispatch } from '../shared/redux/hooks';
+import { retryFailedQueries } from '../shared/redux/refreshTags';
 import type { TabParamList } from '../shared/routes';
 import { StoreClockRefresher } from '../view/elements/StoreClockRefresher';
 import {
@@ -22,11 +25,19 @@ import { usePreloadedTabs } from './usePreloadedTabs';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+// A preloaded tab's request may have failed hours before the visit. The live updates retry the order lists.
+const TAGS_RETRIED_ON_FOCUS: Partial<Record<keyof TabParamList, Tag>> = {
+  Store: 'Store',
+  Team: 'Team',
+  Wallet: 'Wallet',
+};
+
 const renderTabBar = (props: BottomTabBarProps) => (
   <FloatingTabBar {...props} />
 );
 
 export function RetailerTabs() {
+  const dispatch = useAppDispatch();
   const interceptorRef = useRef<LeaveInterceptor>(null);
   const preloadedTabs = usePreloadedTabs();
   return (
@@ -41,6 +52,12 @@ export function RetailerTabs() {
         screenLayout={renderScreenLayout}
         tabBar={renderTabBar}
         screenListeners={({ navigation, route }) => ({
+          focus: () => {
+            const tag = TAGS_RETRIED_ON_FOCUS[route.name];
+            if (tag) {
+              dispatch(retryFailedQueries(tag));
+            }
+          },
           tabPress: event => {
             if (interceptorRef.current && !navigation.isFocused()) {
               event.preventDefault();

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { FakeApiServer } from '../../dev/stand-ins/server/FakeApiServer';
+import { Refusal } from '../../dev/stand-ins/server/routes';
 import { createOrder } from '../../dev/stand-ins/server/sampleData';
 import { advanceSeconds } from '../../dev/testing/advanceSeconds';
 import { renderApp } from '../../dev/testing/renderApp';
@@ -61,3 +62,26 @@ describe.each([
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   });
 });
+
+test.each([
+  ['Store', 'GET /hours', 'Automation'],
+  ['Team', 'GET /team', 'Jonas'],
+  ['Wallet', 'GET /wallet', 'Balance'],
+] as const)(
+  'a visit to %s repeats a request that failed while the tab was hidden',
+  async (tabName, routeName, expectedText) => {
+    Dimensions.set({ window: PHONE });
+    const server = new FakeApiServer();
+    const restoreHandler = server.setFailure(
+      routeName,
+      new Refusal(500, 'internal'),
+    );
+    await renderApp(server, 'retailer');
+    await advanceSeconds(4);
+    restoreHandler();
+
+    await openTab(tabName);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);

@@ -1,3 +1,4 @@
+import { QueryStatus } from '@reduxjs/toolkit/query';
 import { baseApi, type Tag } from './baseApi';
 import type { AppThunk } from './store';
 
@@ -20,5 +21,22 @@ export function refreshTags(tags: readonly Tag[]): AppThunk {
         query.refetch();
       }
     });
+  };
+}
+
+/** Refreshes `tag` if the last request of a query that provides it failed. */
+export function retryFailedQueries(tag: Tag): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const { queries } = state[baseApi.reducerPath];
+    const hasFailedQuery = baseApi.util
+      .selectInvalidatedBy(state, [tag])
+      .some(
+        ({ queryCacheKey }) =>
+          queries[queryCacheKey]?.status === QueryStatus.rejected,
+      );
+    if (hasFailedQuery) {
+      dispatch(refreshTags([tag]));
+    }
   };
 }
