@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { PHONE, TABLET } from './support/displays';
 import { expect, test } from './support/fixtures';
 import { getButton, getVisibleByTestId } from './support/locators';
-import { createFinger } from './support/touch';
+import { createTouchInput } from './support/touch';
 
 test.use({ hasTouch: true });
 
@@ -29,9 +29,9 @@ for (const [device, viewport] of Object.entries({
     });
 
     test('an order is rendered, and still hidden, while a finger rests on it', async () => {
-      const finger = await createFinger(getListItem(page, '1002'));
+      const touchInput = await createTouchInput(getListItem(page, '1002'));
 
-      await finger.touch();
+      await touchInput.start();
 
       await expect(getHiddenHeadings(page, '1002')).toHaveCount(1);
       await expect(

@@ -1,6 +1,6 @@
 import { useLayout } from '../design-system';
 import { useAppDispatch } from '../shared/redux/hooks';
-import { ordersPreloaded } from '../shared/redux/preloadedOrdersSlice';
+import { preloadRequested } from '../shared/redux/preloadedOrdersSlice';
 
 /** Returns the `onTouchStart` of a control that opens an order. A hidden view renders the order during the press, so the release only has to show it. */
 export function usePreloadOrder(orderId: string): () => void {
@@ -8,7 +8,7 @@ export function usePreloadOrder(orderId: string): () => void {
   const { pane } = useLayout();
   return () =>
     dispatch(
-      ordersPreloaded(
+      preloadRequested(
         pane ? { paneOrderId: orderId } : { screenOrderId: orderId },
       ),
     );

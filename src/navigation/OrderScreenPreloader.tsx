@@ -7,7 +7,7 @@ import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
 import { selectFirstOpenOrderId } from '../shared/redux/ordersApi';
-import { ordersPreloaded } from '../shared/redux/preloadedOrdersSlice';
+import { preloadRequested } from '../shared/redux/preloadedOrdersSlice';
 import type { ScreenProps } from '../shared/routes';
 
 // Longer than a closing transition, during which a preload would put the closing screen under the tabs.
@@ -36,7 +36,7 @@ export function OrderScreenPreloader() {
     }
     const timer = setTimeout(() => {
       dispatch(
-        ordersPreloaded({ screenOrderId: orderId, paneOrderId: orderId }),
+        preloadRequested({ screenOrderId: orderId, paneOrderId: orderId }),
       );
       if (navigation.getState().preloadedRoutes.length === 0) {
         navigation.preload('Order', { orderId });

@@ -2,7 +2,7 @@ import { startTransition, useEffect, useState } from 'react';
 import type { TabParamList } from '../shared/routes';
 
 // Inventory is left out, because loading a large catalogue blocks the thread for long enough to delay a new order.
-const PRELOAD_ORDER: (keyof TabParamList)[] = [
+const PRELOADED_TABS: (keyof TabParamList)[] = [
   'Orders',
   'Store',
   'Team',
@@ -15,7 +15,7 @@ const PRELOAD_INTERVAL_MS = 500;
 export function usePreloadedTabs(): (keyof TabParamList)[] {
   const [tabCount, setTabCount] = useState(0);
   useEffect(() => {
-    if (tabCount === PRELOAD_ORDER.length) {
+    if (tabCount === PRELOADED_TABS.length) {
       return;
     }
     const timer = setTimeout(
@@ -24,5 +24,5 @@ export function usePreloadedTabs(): (keyof TabParamList)[] {
     );
     return () => clearTimeout(timer);
   }, [tabCount]);
-  return PRELOAD_ORDER.slice(0, tabCount);
+  return PRELOADED_TABS.slice(0, tabCount);
 }

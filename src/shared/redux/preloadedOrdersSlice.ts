@@ -10,7 +10,7 @@ export const preloadedOrdersSlice = createSlice({
   name: 'preloadedOrders',
   initialState: {} as PreloadedOrders,
   reducers: {
-    ordersPreloaded: (state, { payload }: PayloadAction<PreloadedOrders>) => ({
+    preloadRequested: (state, { payload }: PayloadAction<PreloadedOrders>) => ({
       ...state,
       ...payload,
     }),
@@ -21,6 +21,6 @@ export const preloadedOrdersSlice = createSlice({
   },
 });
 
-export const { ordersPreloaded } = preloadedOrdersSlice.actions;
+export const { preloadRequested } = preloadedOrdersSlice.actions;
 export const { selectScreenOrderId, selectPaneOrderId } =
   preloadedOrdersSlice.selectors;
