@@ -3,22 +3,23 @@ import {
   useIsFocused,
   useNavigation,
 } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../shared/redux/hooks';
 import { selectFirstOpenOrderId } from '../shared/redux/ordersApi';
 import { preloadRequested } from '../shared/redux/preloadedOrdersSlice';
 import type { ScreenProps } from '../shared/routes';
 
-// Longer than a closing transition, during which a preload would put the closing screen under the tabs.
+// Longer than a transition. During a closing one, a preload would put the closing screen under the focused one.
 const PRELOAD_DELAY_MS = 600;
 
-/** Keeps one hidden Order screen mounted while the tabs are focused, since an update is several times faster than a mount. */
+/** Keeps one hidden Order screen mounted, since an update is several times faster than a mount. */
 export function OrderScreenPreloader() {
   const navigation = useNavigation<ScreenProps<'Tabs'>['navigation']>();
   const isFocused = useIsFocused();
   const { width } = useWindowDimensions();
-  const orderId = useAppSelector(selectFirstOpenOrderId);
+  // Deferred, so that a new order is on screen before the hidden views render it.
+  const orderId = useDeferredValue(useAppSelector(selectFirstOpenOrderId));
   const dispatch = useAppDispatch();
 
   // The stack keeps a preloaded screen's offset when the window widens, and would treat it as partly open.
@@ -31,19 +32,20 @@ export function OrderScreenPreloader() {
   }, [navigation, width]);
 
   useEffect(() => {
-    if (!isFocused || !orderId) {
-      return;
-    }
+    dispatch(
+      preloadRequested({ screenOrderId: orderId, paneOrderId: orderId }),
+    );
+  }, [dispatch, orderId]);
+
+  // Opening an order uses up the hidden screen and changes isFocused, so the next one is ready before the user goes back.
+  useEffect(() => {
     const timer = setTimeout(() => {
-      dispatch(
-        preloadRequested({ screenOrderId: orderId, paneOrderId: orderId }),
-      );
-      if (navigation.getState().preloadedRoutes.length === 0) {
+      if (orderId && navigation.getState().preloadedRoutes.length === 0) {
         navigation.preload('Order', { orderId });
       }
     }, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, isFocused, navigation, orderId, width]);
+  }, [isFocused, navigation, orderId, width]);
 
   return null;
 }

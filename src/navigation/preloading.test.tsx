@@ -52,6 +52,15 @@ test('a preloaded order is requested once it opens', async () => {
   expect(server.listRequests('GET /orders/{id}')).toHaveLength(1);
 });
 
+test('the next Order screen is mounted while an order is open', async () => {
+  fireEvent.press(getListItem('1002'));
+
+  await advanceSeconds(1);
+
+  expect(queryHeading('Order #1002')).toBeOnTheScreen();
+  expect(queryMountedText('Order #1001')).not.toBeNull();
+});
+
 test('the pressed order opens even though another was touched last', async () => {
   fireEvent(getListItem('1002'), 'touchStart');
 

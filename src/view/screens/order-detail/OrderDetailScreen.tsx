@@ -24,6 +24,8 @@ export function OrderDetailScreen({ route }: ScreenProps<'Order'>) {
   );
   const orderId = preloadedOrderId ?? route.params.orderId;
   const isPreloaded = useDeferredValue(!openedOrderId);
+  // A hidden screen mounts its content in a render that a press interrupts.
+  const isMounted = useDeferredValue(true, false) || !!openedOrderId;
   // The screen's own `navigation` is replaced when it opens, which would re-render the order.
   const container = useContext(NavigationContainerRefContext);
   // With `container.goBack`, a second press would reach the tabs and switch them to Home.
@@ -36,12 +38,14 @@ export function OrderDetailScreen({ route }: ScreenProps<'Order'>) {
   const isOrderReplaced = !!openedOrderId && openedOrderId !== orderId;
   return (
     <PreloadErrorBoundary isHidden={!openedOrderId}>
-      <OrderDetail
-        key={isOrderReplaced ? orderId : undefined}
-        orderId={orderId}
-        onBack={goBack}
-        isPreloaded={isPreloaded}
-      />
+      {isMounted && (
+        <OrderDetail
+          key={isOrderReplaced ? orderId : undefined}
+          orderId={orderId}
+          onBack={goBack}
+          isPreloaded={isPreloaded}
+        />
+      )}
     </PreloadErrorBoundary>
   );
 }
