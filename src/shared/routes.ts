@@ -13,14 +13,14 @@ export const RETAILER_ORDER_TABS = [
   'cancelled',
 ] as const;
 
+export type RetailerOrderTab = (typeof RETAILER_ORDER_TABS)[number];
+
 /** The order that a list screen shows in its detail pane. */
 export type OrderSelectionParams = { orderId?: string };
 
 export type TabParamList = {
   Dashboard: undefined;
-  Orders:
-    | ({ tab?: (typeof RETAILER_ORDER_TABS)[number] } & OrderSelectionParams)
-    | undefined;
+  Orders: ({ tab?: RetailerOrderTab } & OrderSelectionParams) | undefined;
   Store: undefined;
   Inventory: undefined;
   Team: undefined;

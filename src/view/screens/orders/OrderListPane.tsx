@@ -1,21 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, SegmentedControl } from '../../../design-system';
+import { IconButton } from '../../../design-system';
 import { useGetDashboardQuery } from '../../../shared/redux/dashboardApi';
-import {
-  RETAILER_ORDER_TABS,
-  type TabScreenProps,
-} from '../../../shared/routes';
+import type { RetailerOrderTab } from '../../../shared/routes';
 import { ConnectionBadge } from '../../elements/ConnectionBadge';
 import type { OrderListProps } from '../../elements/OrderList';
 import { Screen } from '../../elements/Screen';
+import { OrderTabControl } from './OrderTabControl';
 import { OrderTabLists } from './OrderTabLists';
 import { useLastUpdateText } from './useLastUpdateText';
 
+// One element, so that a change of tab does not render the header.
+const HEADER_ACTIONS = (
+  <>
+    <ConnectionBadge />
+    <HistoryButton />
+  </>
+);
+
 interface OrderListPaneProps extends OrderListProps {
-  tab: (typeof RETAILER_ORDER_TABS)[number];
+  tab: RetailerOrderTab;
 }
 
 export const OrderListPane = memo(function OrderListPaneView({
@@ -23,17 +29,9 @@ export const OrderListPane = memo(function OrderListPaneView({
   ...listProps
 }: OrderListPaneProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation<TabScreenProps<'Orders'>['navigation']>();
   const counts = useGetDashboardQuery().data?.counts;
-  const tabCounts: Partial<Record<typeof tab, number>> = counts
-    ? { pending: counts.pending, active: counts.preparing + counts.packed }
-    : {};
-  const options = RETAILER_ORDER_TABS.map(value => ({
-    value,
-    label: [t(`orders.tabs.${value}`), tabCounts[value]]
-      .filter(Boolean)
-      .join(' '),
-  }));
+  // The control follows after the frame that shows the tab's list.
+  const highlightedTab = useDeferredValue(tab);
   const lastUpdateText = useLastUpdateText(tab);
   const waitingText =
     counts &&
@@ -45,25 +43,22 @@ export const OrderListPane = memo(function OrderListPaneView({
     <Screen
       title={t('orders.title')}
       subtitle={lastUpdateText ?? waitingText}
-      actions={
-        <>
-          <ConnectionBadge />
-          <IconButton
-            icon={Search}
-            accessibilityLabel={t('orders.history.open')}
-            onPress={() => navigation.navigate('OrderHistory')}
-          />
-        </>
-      }
-      toolbar={
-        <SegmentedControl
-          options={options}
-          value={tab}
-          onChange={value => navigation.setParams({ tab: value })}
-        />
-      }
+      actions={HEADER_ACTIONS}
+      toolbar={<OrderTabControl tab={highlightedTab} />}
     >
       <OrderTabLists tab={tab} {...listProps} />
     </Screen>
   );
 });
+
+function HistoryButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={Search}
+      accessibilityLabel={t('orders.history.open')}
+      onPress={() => navigation.navigate('OrderHistory')}
+    />
+  );
+}
