@@ -90,7 +90,9 @@ test('an order of 60 lines shows its last line and its timeline', async ({
 
   await getListItem(page, '1001').click();
 
-  await expect(page.getByText(/^Product \d+$/)).toHaveCount(60);
+  await expect(
+    page.getByText(/^Product \d+$/).filter({ visible: true }),
+  ).toHaveCount(60);
   await expect(getVisibleByTestId(page, 'order-timeline')).toBeVisible();
 });
 

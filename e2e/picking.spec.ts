@@ -1,6 +1,10 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { getButton, getVisibleByTestId } from './support/locators';
+import {
+  getButton,
+  getVisibleByTestId,
+  getVisibleText,
+} from './support/locators';
 import { createGroceryOrder, missOrders, scanCode } from './support/picking';
 
 const ITEM_REQUESTS = '**/items/*';
@@ -118,7 +122,9 @@ test('a suggested substitute takes two taps, costs no more and can be undone', a
 
   await getButton(page, 'Substitute').click();
   await page.getByRole('button', { name: '6 × Mango' }).click();
-  await expect(page.getByText('Substitute: 6 × Mango at $2.00')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Substitute: 6 × Mango at $2.00'),
+  ).toBeVisible();
   await getButton(page, 'Options for Ripe avocado').click();
   await getButton(page, 'Undo changes').click();
 
