@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { Order } from '../src/shared/api/schema.generated';
 import { expect, test } from './support/fixtures';
-import { getButton, getOrderCard, getVisibleText } from './support/locators';
+import {
+  getButton,
+  getOrderCard,
+  getVisibleText,
+  getVisibleText,
+} from './support/locators';
 
 async function assignMember(
   page: Page,
@@ -32,7 +37,7 @@ async function expectEarningsToday(
   amount: string,
 ): Promise<void> {
   await retailerPage.goto('/home');
-  await expect(retailerPage.getByText(amount)).toBeVisible();
+  await expect(getVisibleText(retailerPage, amount)).toBeVisible();
 }
 
 test('a delivery goes from the marketplace to the door', async ({
