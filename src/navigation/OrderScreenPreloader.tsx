@@ -13,7 +13,7 @@ import type { ScreenProps } from '../shared/routes';
 // Longer than a transition. During a closing one, a preload would put the closing screen under the focused one.
 const PRELOAD_DELAY_MS = 600;
 
-/** Keeps one hidden Order screen mounted, since an update is several times faster than a mount. */
+/** Keeps one hidden Order screen mounted, since an update takes about half the time of a mount. */
 export function OrderScreenPreloader() {
   const navigation = useNavigation<ScreenProps<'Tabs'>['navigation']>();
   const isFocused = useIsFocused();
