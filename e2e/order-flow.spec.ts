@@ -1,12 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Order } from '../src/shared/api/schema.generated';
 import { expect, test } from './support/fixtures';
-import {
-  getButton,
-  getOrderCard,
-  getVisibleText,
-  getVisibleText,
-} from './support/locators';
+import { getButton, getOrderCard, getVisibleText } from './support/locators';
 
 async function assignMember(
   page: Page,
