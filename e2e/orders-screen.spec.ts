@@ -1,7 +1,10 @@
-import type { Page } from '@playwright/test';
 import type { Backend, FixtureStore } from './support/Backend';
 import { expect, test } from './support/fixtures';
-import { getOrderCard, getVisibleByTestId } from './support/locators';
+import {
+  getOrderButton,
+  getOrderCard,
+  getVisibleByTestId,
+} from './support/locators';
 import { API_REQUESTS } from './support/network';
 
 const LAST_UPDATE_TEXT = /^Last update \d\d:\d\d$/;
@@ -16,10 +19,6 @@ async function placeOrders(
       items: [{ productId: store.products[0].id, qty: 1 }],
     });
   }
-}
-
-function getListItem(page: Page, orderNumber: string) {
-  return page.getByRole('button', { name: `#${orderNumber} ·` });
 }
 
 test('the header says when the list was last updated once the app is offline', async ({
@@ -62,13 +61,13 @@ test('the Pending list keeps its scroll position during a visit to Active', asyn
 }) => {
   await placeOrders(backend, store, 6);
   const page = await openApp(store.retailer, 'retailer', '/orders');
-  await getListItem(page, '1005').scrollIntoViewIfNeeded();
+  await getOrderButton(page, '1005').scrollIntoViewIfNeeded();
 
   await page.getByRole('tab', { name: 'Active' }).click();
   await expect(getOrderCard(page, '1005')).toBeHidden();
   await page.getByRole('tab', { name: 'Pending' }).click();
 
-  await expect(getListItem(page, '1005')).toBeInViewport();
+  await expect(getOrderButton(page, '1005')).toBeInViewport();
 });
 
 test('an order of 60 lines shows its last line and its timeline', async ({
@@ -88,7 +87,7 @@ test('an order of 60 lines shows its last line and its timeline', async ({
   });
   const page = await openApp(store.retailer, 'retailer', '/orders');
 
-  await getListItem(page, '1001').click();
+  await getOrderButton(page, '1001').click();
 
   await expect(
     page.getByText(/^Product \d+$/).filter({ visible: true }),
@@ -119,7 +118,7 @@ test('the first frame of a short order already has the cards under its lines', a
     ),
   }));
 
-  await getListItem(page, '1001').click();
+  await getOrderButton(page, '1001').click();
 
   expect(await observation.evaluate(({ hasTimeline }) => hasTimeline)).toBe(
     true,

@@ -1,13 +1,15 @@
 import type { Page } from '@playwright/test';
 import { PHONE, TABLET } from './support/displays';
 import { expect, test } from './support/fixtures';
-import { getButton, getVisibleByTestId } from './support/locators';
+import {
+  getButton,
+  getOrderButton,
+  getVisibleByTestId,
+} from './support/locators';
 import { createTouchInput } from './support/touch';
 
 test.use({ hasTouch: true });
 
-const getListItem = (page: Page, orderNumber: string) =>
-  page.getByRole('button', { name: `#${orderNumber} ·` });
 const getHiddenHeadings = (page: Page, orderNumber: string) =>
   page.getByText(`Order #${orderNumber}`).filter({ visible: false });
 
@@ -29,7 +31,7 @@ for (const [device, viewport] of Object.entries({
     });
 
     test('an order is rendered, and still hidden, while a finger rests on it', async () => {
-      const touchInput = await createTouchInput(getListItem(page, '1002'));
+      const touchInput = await createTouchInput(getOrderButton(page, '1002'));
 
       await touchInput.start();
 
@@ -43,7 +45,7 @@ for (const [device, viewport] of Object.entries({
       backend,
       store,
     }) => {
-      await getListItem(page, '1002').tap();
+      await getOrderButton(page, '1002').tap();
       await page.getByRole('heading', { name: 'Order #1002' }).waitFor();
 
       await getButton(page, 'Accept').last().tap();
@@ -69,11 +71,11 @@ test('a tablet shows the next selected order from its top', async ({
   await backend.placeOrder(store, { items });
   const page = await openApp(store.retailer, 'retailer', '/orders');
   await page.setViewportSize(TABLET);
-  await getListItem(page, '1001').tap();
+  await getOrderButton(page, '1001').tap();
   await getVisibleByTestId(page, 'order-timeline').scrollIntoViewIfNeeded();
   await expect(getVisibleByTestId(page, 'order-status')).not.toBeInViewport();
 
-  await getListItem(page, '1002').tap();
+  await getOrderButton(page, '1002').tap();
 
   await expect(getVisibleByTestId(page, 'order-status')).toBeInViewport();
 });

@@ -3,6 +3,7 @@ import { NARROW_TABLET, TABLET } from './support/displays';
 import { expect, test } from './support/fixtures';
 import {
   getButton,
+  getOrderButton,
   getOrderCard,
   getVisibleByTestId,
 } from './support/locators';
@@ -17,7 +18,7 @@ const getDetailPane = (page: Page) => page.getByTestId('detail-pane');
 const getOrderHeading = (page: Page, orderNumber = '1001') =>
   getDetailPane(page).getByRole('heading', { name: `Order #${orderNumber}` });
 const selectOrder = (page: Page, orderNumber = '1001') =>
-  page.getByRole('button', { name: `#${orderNumber} ·` }).click();
+  getOrderButton(page, orderNumber).click();
 
 test('the selected order is marked in the list and shown beside it', async ({
   backend,

@@ -23,6 +23,11 @@ export function getOrderCard(
   return getVisibleByTestId(scope, `order-${orderNumber}`);
 }
 
+/** Returns the part of an order's card that opens the order. */
+export function getOrderButton(page: Page, orderNumber: string): Locator {
+  return page.getByRole('button', { name: `#${orderNumber} ·` });
+}
+
 export function getOfflineBanner(page: Page): Locator {
   return getVisibleText(page, 'Offline, showing last update');
 }
